@@ -34,13 +34,7 @@ const featureZones = features.map((name) => ({
 
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'RTCPeerConnection'];
 const NETWORK_METHODS = [...NETWORK, 'sendBeacon', 'downloadFileAsync', 'upload', 'openURL'];
-const MISSING_ON_HERMES = [
-  'toSorted',
-  'groupBy',
-  'Segmenter',
-  'PluralRules',
-  'RelativeTimeFormat',
-];
+const MISSING_ON_HERMES = ['toSorted', 'groupBy', 'Segmenter', 'PluralRules', 'RelativeTimeFormat'];
 
 const everywhere = [
   { group: ['expo/fetch'], message: 'The app makes no network calls.' },
