@@ -1,0 +1,5 @@
+/** CanvasKit has to be running before any module that imports Skia is evaluated. */
+export async function loadSkiaRuntime(): Promise<void> {
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
+  await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
+}
