@@ -1,0 +1,31 @@
+import type { Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '@/theme';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { goBack } from './navigation';
+
+interface HeaderProps {
+  title: string;
+  parent: Href;
+  action?: ReactNode;
+}
+
+export function Header({ title, parent, action }: HeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <IconButton label="Back" icon="chevron-back" onPress={() => goBack(parent)} />
+      <AppText heading={1} variant="card" centered maxFontSizeMultiplier={1.5} style={styles.title}>
+        {title}
+      </AppText>
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
+  title: { flex: 1 },
+  action: { minWidth: size.target },
+});

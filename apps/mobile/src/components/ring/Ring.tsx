@@ -1,0 +1,96 @@
+import type { Level } from '@nocontact/domain';
+import { type ComponentType, lazy, memo, type ReactElement, type ReactNode, Suspense } from 'react';
+import { Image, PixelRatio, StyleSheet, View } from 'react-native';
+import { loadSkiaRuntime } from '@/services/skiaRuntime';
+import { type LevelLook, lookOf, radius, tonesOf, useColors, withAlpha } from '@/theme';
+import { Icon } from '../Icon';
+import { useDrawing } from '../useDrawing';
+import { RADIUS, SIDE, STROKE } from './geometry';
+import type { LiveRingProps } from './LiveRing.skia';
+
+interface RingProps {
+  level: Level;
+  fill: number;
+  size: number;
+  /** Sweeps to each new fill. A still ring is an image, which costs no canvas. */
+  live?: boolean;
+  from?: number;
+  /** Shown in the middle in place of the emblem. It never waits for Skia. */
+  children?: ReactNode;
+}
+
+export function Ring({ level, fill, size, live, from, children }: RingProps): ReactElement {
+  // Nothing is redrawn until the arc would move by about a point.
+  const steps = Math.round(size * 2.5);
+  const steppedFill = Math.floor(fill * steps) / steps;
+  return (
+    <View style={[styles.centre, { width: size, height: size }]}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.centre]}>
+        <Drawing level={level} fill={steppedFill} size={size} live={live} from={from} />
+      </View>
+      {children ?? <Emblem level={level} size={size * 0.3} />}
+    </View>
+  );
+}
+
+interface EmblemProps {
+  level: Level;
+  size: number;
+}
+
+export function Emblem({ level, size }: EmblemProps): ReactElement {
+  const { emblem, hue } = lookOf(level);
+  return <Icon name={emblem} size={size} color={tonesOf(hue, useColors()).solid} />;
+}
+
+const Drawing = memo(function Drawing({ level, live, ...ring }: Omit<RingProps, 'children'>) {
+  const look = lookOf(level);
+  if (!live) return <StillRing look={look} {...ring} />;
+  return (
+    <Suspense fallback={<Track look={look} {...ring} />}>
+      <LiveRing look={look} {...ring} />
+    </Suspense>
+  );
+});
+
+const LiveRing = lazy<ComponentType<LiveRingProps>>(() =>
+  loadSkiaRuntime()
+    .then(() => import('./LiveRing.skia'))
+    .then(
+      (module) => ({ default: module.LiveRing }),
+      () => ({ default: Track }),
+    ),
+);
+
+export function useRingImage(
+  look: LevelLook,
+  fill: number,
+  pixels: number,
+): string | null | undefined {
+  return useDrawing(JSON.stringify([look, fill, pixels]), async () =>
+    (await import('./RingArt.skia')).drawRing(look, fill, pixels),
+  );
+}
+
+function StillRing({ look, fill, size }: LiveRingProps) {
+  const uri = useRingImage(look, fill, PixelRatio.getPixelSizeForLayoutSize(size));
+  if (!uri) return <Track look={look} fill={fill} size={size} />;
+  return <Image source={{ uri }} fadeDuration={0} style={{ width: size, height: size }} />;
+}
+
+/** Holds the ring's place until Skia has loaded. */
+function Track({ look, size }: LiveRingProps) {
+  const width = (size * (2 * RADIUS + STROKE)) / SIDE;
+  const style = {
+    width,
+    height: width,
+    borderRadius: radius.pill,
+    borderWidth: (size * STROKE) / SIDE,
+    borderColor: withAlpha(look.hue.bright, 0.19),
+  };
+  return <View style={style} />;
+}
+
+const styles = StyleSheet.create({
+  centre: { alignItems: 'center', justifyContent: 'center' },
+});
