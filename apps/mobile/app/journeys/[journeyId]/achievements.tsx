@@ -1,0 +1,4 @@
+import { journeyRoute } from '@/components/JourneyScreen';
+import { AchievementsScreen } from '@/features/achievements/AchievementsScreen';
+
+export default journeyRoute(AchievementsScreen);

@@ -1,0 +1,4 @@
+import { journeyRoute } from '@/components/JourneyScreen';
+import { HabitsScreen } from '@/features/habits/HabitsScreen';
+
+export default journeyRoute(HabitsScreen);

@@ -1,0 +1,4 @@
+import { journeyRoute } from '@/components/JourneyScreen';
+import { HomeScreen } from '@/features/counter/HomeScreen';
+
+export default journeyRoute(HomeScreen);

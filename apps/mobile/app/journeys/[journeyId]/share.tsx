@@ -1,0 +1,4 @@
+import { journeyRoute } from '@/components/JourneyScreen';
+import { ShareScreen } from '@/features/share/ShareScreen';
+
+export default journeyRoute(ShareScreen);

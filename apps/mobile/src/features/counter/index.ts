@@ -1,0 +1,1 @@
+export { useLevelMark } from './levelMark';

@@ -1,0 +1,1 @@
+export { useWriting, type Writing, WritingField } from './WritingField';

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Confirm } from '@/components/Confirm';
+import type { JourneyProps } from '@/components/JourneyScreen';
+import { goBack, paths } from '@/components/navigation';
+import { Row, RowGroup } from '@/components/Rows';
+import { useAction } from '@/components/useAction';
+import { deleteJourney } from '@/store/erase';
+import { setArchived, updateJourney } from '@/store/journeys';
+import { saved } from '@/store/toast';
+import { JourneyForm } from './JourneyForm';
+
+export function EditJourneyScreen({ journey }: JourneyProps): ReactElement {
+  const { id, archived } = journey;
+  const [confirming, setConfirming] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+
+  const [toggleArchived] = useAction(async () => {
+    if (!(await saved(setArchived(id, !archived)))) return;
+    if (archived) goBack(paths.home(id));
+    else router.dismissTo(paths.journeys);
+  });
+
+  // Runs once the form has let go. Leaving first spares the user a "not found" screen.
+  useEffect(() => {
+    if (!deleting) return;
+    router.dismissTo(paths.journeys);
+    void saved(deleteJourney(id));
+  }, [deleting, id]);
+
+  return (
+    <>
+      <JourneyForm
+        journey={journey}
+        abandoned={deleting}
+        save={async (draft) => {
+          await updateJourney(id, draft);
+          return () => goBack(paths.home(id));
+        }}
+      >
+        <RowGroup>
+          <Row
+            icon="archive-outline"
+            title={archived ? 'Restore' : 'Archive'}
+            detail={archived ? 'Bring it back to your list' : 'Keep everything, out of sight'}
+            onPress={toggleArchived}
+          />
+          <Row
+            danger
+            icon="trash-outline"
+            title="Delete"
+            detail="Remove this journey for good"
+            onPress={() => setConfirming(true)}
+          />
+        </RowGroup>
+      </JourneyForm>
+      <Confirm
+        open={confirming}
+        danger
+        title="Delete this journey?"
+        message="Its count, habits, journal and photos are erased from this device. This can't be undone."
+        confirmLabel="Delete"
+        onConfirm={() => setDeleting(true)}
+        onClose={() => setConfirming(false)}
+      />
+    </>
+  );
+}

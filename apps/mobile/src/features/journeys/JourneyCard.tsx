@@ -1,0 +1,96 @@
+import { counted, levelAt, ringFill, wholeDays, withCommas } from '@nocontact/domain';
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/Icon';
+import type { JourneyProps } from '@/components/JourneyScreen';
+import { paths } from '@/components/navigation';
+import { Ring } from '@/components/ring/Ring';
+import { Tap } from '@/components/Tap';
+import { useTextScale } from '@/services/textScale';
+import { useElapsed } from '@/services/useClock';
+import { accentHue, LARGE_TEXT, radius, space, tabularDigits, tonesOf, useColors } from '@/theme';
+import { useLevelMark } from '../counter';
+import { RELATION_NAMES } from './relations';
+
+const MINUTE_MS = 60_000;
+
+export function JourneyCard({ journey }: JourneyProps): ReactElement {
+  const ms = useElapsed(journey.startAt, MINUTE_MS);
+  const days = wholeDays(ms);
+  const level = levelAt(days);
+  useLevelMark(journey, days);
+  return (
+    <Frame
+      journey={journey}
+      status={level.name}
+      spoken={`${counted(days, 'day')}, ${level.name}`}
+      picture={<Ring level={level} fill={ringFill(ms)} size={72} />}
+    >
+      <View style={styles.count}>
+        <AppText variant="screen" style={tabularDigits}>
+          {withCommas(days)}
+        </AppText>
+        <AppText variant="caption" tone="muted">
+          {days === 1 ? 'day' : 'days'}
+        </AppText>
+      </View>
+    </Frame>
+  );
+}
+
+export function ArchivedCard({ journey }: JourneyProps): ReactElement {
+  const { muted, sunken } = useColors();
+  const picture = <IconTile name="archive-outline" size={48} color={muted} fill={sunken} />;
+  return <Frame journey={journey} status="Archived" spoken="archived" picture={picture} />;
+}
+
+interface FrameProps extends JourneyProps {
+  status: string;
+  spoken: string;
+  picture: ReactNode;
+  children?: ReactNode;
+}
+
+function Frame({ journey, status, spoken, picture, children }: FrameProps) {
+  const colors = useColors();
+  const stacked = useTextScale() > LARGE_TEXT;
+  const words = (
+    <View style={stacked ? styles.ownLine : styles.words}>
+      <AppText variant="card">{journey.label}</AppText>
+      <AppText variant="note" tone="muted">
+        {status} · {RELATION_NAMES[journey.relationType]}
+      </AppText>
+    </View>
+  );
+  return (
+    <Tap label={`${journey.label}, ${spoken}`} onPress={() => router.push(paths.home(journey.id))}>
+      <Card style={[styles.card, stacked && styles.stacked]}>
+        {!journey.archived && (
+          <LinearGradient
+            colors={[colors.card, tonesOf(accentHue(journey.color), colors).soft]}
+            start={{ x: 0.35, y: 0.5 }}
+            end={{ x: 1, y: 0.5 }}
+            style={styles.tint}
+          />
+        )}
+        {picture}
+        {!stacked && words}
+        {children}
+        {stacked && words}
+      </Card>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  tint: { ...StyleSheet.absoluteFill, borderRadius: radius.card },
+  words: { flex: 1 },
+  ownLine: { width: '100%' },
+  count: { alignItems: 'flex-end', paddingRight: space.xs },
+});

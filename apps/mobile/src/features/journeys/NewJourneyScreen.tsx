@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { paths } from '@/components/navigation';
+import { addJourney } from '@/store/journeys';
+import { JourneyForm } from './JourneyForm';
+
+export function NewJourneyScreen(): ReactElement {
+  return (
+    <JourneyForm
+      save={async (draft) => {
+        const { id } = await addJourney(draft);
+        return () => router.replace(paths.home(id));
+      }}
+    />
+  );
+}

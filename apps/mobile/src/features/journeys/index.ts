@@ -1,0 +1,1 @@
+export { reopenJourney } from './reopening';

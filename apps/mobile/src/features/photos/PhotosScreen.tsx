@@ -1,0 +1,81 @@
+import { type DateKey, dayOfMonth, monthOf } from '@nocontact/domain';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { type JourneyProps, JourneyScreen } from '@/components/JourneyScreen';
+import { dayCell, MonthGrid } from '@/components/MonthGrid';
+import { paths } from '@/components/navigation';
+import { Tap } from '@/components/Tap';
+import { format } from '@/services/locale';
+import { useToday } from '@/services/useClock';
+import { usePhotos } from '@/store/photos';
+import { NIGHT, radius, useColors, WHITE, withAlpha } from '@/theme';
+import { PhotoImage } from './PhotoImage';
+
+export function PhotosScreen({ journey }: JourneyProps): ReactElement {
+  const { sunken, tint } = useColors();
+  const today = useToday();
+  const [month, setMonth] = useState(monthOf(today));
+  const photos = usePhotos(journey.id, month) ?? [];
+
+  function renderDay(date: DateKey) {
+    const photo = photos.find((candidate) => candidate.date === date);
+    const number = (color?: string) => (
+      <AppText variant="caption" tone="muted" color={color} maxFontSizeMultiplier={1.5}>
+        {dayOfMonth(date)}
+      </AppText>
+    );
+    const ground = [dayCell, styles.day, date <= today && { backgroundColor: sunken }];
+    if (!photo) {
+      return (
+        <View style={[ground, date === today && { borderWidth: 2, borderColor: tint }]}>
+          {number()}
+        </View>
+      );
+    }
+    return (
+      <Tap
+        label={`Photo, ${format.day(date)}`}
+        onPress={() => router.push(paths.photo(journey.id, date))}
+        style={ground}
+      >
+        <PhotoImage fileName={photo.fileName} style={StyleSheet.absoluteFill} />
+        <View style={styles.badge}>{number(WHITE)}</View>
+      </Tap>
+    );
+  }
+
+  function takeToday() {
+    setMonth(monthOf(today));
+    router.push(paths.camera(journey.id));
+  }
+
+  return (
+    <JourneyScreen
+      journey={journey}
+      title="Photos"
+      footer={<Button label="Take today's photo" icon="camera-outline" onPress={takeToday} />}
+    >
+      <MonthGrid month={month} onMonth={setMonth} renderDay={renderDay} />
+      <AppText variant="note" tone="muted" centered>
+        {photos.length > 0
+          ? 'Tap a photo to see it or to give it a caption.'
+          : 'One photo a day of what you did instead of reaching out.'}
+      </AppText>
+    </JourneyScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { minHeight: 56 },
+  badge: {
+    position: 'absolute',
+    left: 2,
+    bottom: 2,
+    paddingHorizontal: 5,
+    borderRadius: radius.pill,
+    backgroundColor: withAlpha(NIGHT, 0.7),
+  },
+});
