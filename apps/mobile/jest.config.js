@@ -34,8 +34,9 @@ function phone(platform) {
   };
 }
 
-function node(name) {
+function node(name, extras) {
   return {
+    ...extras,
     displayName: name,
     testMatch: [`<rootDir>/test/${name}/**/*.test.js`],
     transform: { [SOURCE]: babel() },
@@ -46,5 +47,13 @@ function node(name) {
 module.exports = {
   // With a cold cache, the first render of a screen also transforms what it loads lazily.
   testTimeout: 120_000,
-  projects: [phone('ios'), phone('android'), node('store'), node('native')],
+  projects: [
+    phone('ios'),
+    phone('android'),
+    node('store', {
+      testEnvironment: '@nocontact/config/zoneEnvironment',
+      setupFiles: ['<rootDir>/test/setup/store.js'],
+    }),
+    node('native'),
+  ],
 };

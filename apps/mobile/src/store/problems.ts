@@ -1,5 +1,5 @@
-import { useCache } from './engine/cache';
-import type { Health, Slot } from './engine/document';
+import { type CacheState, useCache } from './engine/cache';
+import type { Health } from './engine/document';
 
 const SENTENCES: Record<Exclude<Health, 'sound'>, (parts: string) => string> = {
   unreadable: (parts) =>
@@ -9,17 +9,18 @@ const SENTENCES: Record<Exclude<Health, 'sound'>, (parts: string) => string> = {
     `Couldn't read ${parts}, saved by a newer version. It is untouched; update the app to see it.`,
 };
 
-function describe(slots: Slot[], keysFailed: boolean): string {
+/** What could not be read in this run, in words; empty when all is well. */
+export function readProblems({ slots, keysFailed }: CacheState): string {
+  const unsound = Object.values(slots).filter((slot) => slot.health !== 'sound');
   return Object.entries(SENTENCES)
     .flatMap(([health, sentence]) => {
-      const parts = new Set(slots.filter((s) => s.health === health).map((s) => s.doc.part));
+      const parts = new Set(unsound.filter((s) => s.health === health).map((s) => s.doc.part));
       if (keysFailed && health === 'unreadable') parts.add('your saved lists');
       return parts.size > 0 ? sentence([...parts].join(' and ')) : [];
     })
     .join(' ');
 }
 
-/** What could not be read in this run, in words; empty when all is well. */
 export function useReadProblems(): string {
-  return useCache(({ slots, keysFailed }) => describe(Object.values(slots), keysFailed));
+  return useCache(readProblems);
 }

@@ -3,7 +3,7 @@ import { storage } from '@/services/storage';
 import { type Changes, keysAfter, pendingDoc, removes } from './changes';
 import { decode, type Doc, type Slot } from './document';
 
-interface CacheState {
+export interface CacheState {
   slots: Readonly<Record<string, Slot>>;
   /** Listed only once a screen needs them, since the list grows with the years. */
   keys?: readonly string[];

@@ -1,0 +1,4 @@
+module.exports = {
+  testEnvironment: '@nocontact/config/zoneEnvironment',
+  setupFiles: ['./jest.setup.js'],
+};
