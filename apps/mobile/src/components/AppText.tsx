@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { type TypeRole, typeRoles, useColors } from '@/theme';
+import { type TypeRole, typeOf, useColors } from '@/theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TypeRole;
@@ -8,6 +8,8 @@ export interface AppTextProps extends TextProps {
   color?: string;
   centered?: boolean;
   heading?: 1 | 2;
+  /** For text in a cell that can't grow. */
+  maxScale?: number;
 }
 
 export function AppText({
@@ -16,17 +18,20 @@ export function AppText({
   color,
   centered,
   heading,
+  maxScale,
   style,
   ...props
 }: AppTextProps): ReactElement {
   const colors = useColors();
+  const type = typeOf(variant, maxScale);
   return (
     <Text
+      maxFontSizeMultiplier={type.maxFontSizeMultiplier}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
       style={[
         styles.text,
-        typeRoles[variant],
+        type.style,
         { color: color ?? colors[tone] },
         centered && styles.centered,
         style,

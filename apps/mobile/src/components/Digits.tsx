@@ -14,7 +14,7 @@ interface DigitsProps {
   width: number;
 }
 
-const DIGIT_EM = 0.66;
+const DIGIT_EM = 0.63;
 const UNIT_EM = 0.42;
 
 /** Each unit has a slot of its own width, so a changing digit moves nothing else. */
@@ -38,10 +38,18 @@ export function Digits({ elapsed, width }: DigitsProps): ReactElement {
     <View testID="counter" style={styles.counter}>
       <Text
         allowFontScaling={false}
-        style={[styles.days, { color: text, fontSize: daysSize, lineHeight: daysSize * 1.15 }]}
+        style={[
+          styles.days,
+          {
+            color: text,
+            fontSize: daysSize,
+            lineHeight: daysSize * 1.15,
+            letterSpacing: daysSize * -0.04,
+          },
+        ]}
       >
         {days}
-        <Text style={{ color: muted, fontSize: daysSize * UNIT_EM }}>d</Text>
+        <Text style={{ color: muted, fontSize: daysSize * UNIT_EM, letterSpacing: 0 }}>d</Text>
       </Text>
       {gap}
       <View style={[styles.time, { marginRight: timeSize * 0.3 }]}>
@@ -57,7 +65,7 @@ export function Digits({ elapsed, width }: DigitsProps): ReactElement {
 
 const styles = StyleSheet.create({
   counter: { alignItems: 'center' },
-  days: { ...tabularDigits, fontFamily: fontFamilies.bold, letterSpacing: -1 },
+  days: { ...tabularDigits, fontFamily: fontFamilies.bold },
   time: { flexDirection: 'row' },
   slot: { ...tabularDigits, fontFamily: fontFamilies.semibold, textAlign: 'right' },
   // Takes no room, and keeps the units apart when the counter is read or copied as text.

@@ -3,8 +3,10 @@ import { type ReactElement, type ReactNode, type Ref, useEffect } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { announce } from '@/services/access';
 import { useTextScale } from '@/services/textScale';
-import { radius, space, typeRoles, useColors } from '@/theme';
+import { radius, space, typeOf, useColors } from '@/theme';
 import { AppText } from './AppText';
+
+const BODY = typeOf('body');
 
 interface LabelledProps {
   label: string;
@@ -73,6 +75,7 @@ export function Field({
   const look = {
     color: colors.text,
     backgroundColor: colors.card,
+    outlineColor: problem ? colors.danger : colors.tint,
     borderColor: problem ? colors.danger : colors.outline,
   };
   const multiline = fill || input.multiline;
@@ -83,6 +86,7 @@ export function Field({
           aria-label={label}
           aria-invalid={Boolean(problem)}
           autoComplete="off"
+          maxFontSizeMultiplier={BODY.maxFontSizeMultiplier}
           placeholderTextColor={colors.muted}
           keyboardAppearance={colors.scheme}
           {...input}
@@ -105,14 +109,15 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   input: {
-    fontFamily: typeRoles.body.fontFamily,
-    fontSize: typeRoles.body.fontSize,
+    fontFamily: BODY.style.fontFamily,
+    fontSize: BODY.style.fontSize,
     minHeight: 52,
+    outlineOffset: -1,
     borderWidth: 1,
     borderRadius: radius.field,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  multiline: { lineHeight: typeRoles.body.lineHeight, textAlignVertical: 'top' },
+  multiline: { lineHeight: BODY.style.lineHeight, textAlignVertical: 'top' },
   fill: { position: 'absolute', width: '100%', height: '100%' },
 });

@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { goBack } from './navigation';
 
+// A label is never cut short, so a long one is set smaller.
+const LONG_TITLE = 22;
+
 interface HeaderProps {
   title: string;
   parent: Href;
@@ -16,7 +19,13 @@ export function Header({ title, parent, action }: HeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <IconButton label="Back" icon="chevron-back" onPress={() => goBack(parent)} />
-      <AppText heading={1} variant="card" centered maxFontSizeMultiplier={1.5} style={styles.title}>
+      <AppText
+        heading={1}
+        variant={title.length > LONG_TITLE ? 'label' : 'card'}
+        centered
+        maxScale={1.4}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.action}>{action}</View>

@@ -22,7 +22,7 @@ export function HeatMap({ weeks, fills, gap, cellRadius }: HeatMapProps): ReactE
               key={row}
               style={[
                 styles.cell,
-                result && { borderRadius: cellRadius, backgroundColor: fills[result] },
+                { borderRadius: cellRadius, backgroundColor: fills[result ?? 'none'] },
               ]}
             />
           ))}

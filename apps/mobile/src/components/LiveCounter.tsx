@@ -1,6 +1,6 @@
 import { levelAt, nextLevelLine, ringFill, splitElapsed } from '@nocontact/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useElapsed } from '@/services/useClock';
 import { Digits, spokenTime } from './Digits';
 import { INNER_SHARE } from './ring/geometry';
@@ -8,11 +8,12 @@ import { Emblem, Ring } from './ring/Ring';
 
 interface LiveCounterProps {
   startAt: string;
-  size: number;
 }
 
 /** The only part of a screen that renders every second. */
-export function LiveCounter({ startAt, size }: LiveCounterProps): ReactElement {
+export function LiveCounter({ startAt }: LiveCounterProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const size = Math.round(Math.min(320, width - 48, Math.max(240, height * 0.34)));
   const ms = useElapsed(startAt, 1000);
   const elapsed = splitElapsed(ms);
   const level = levelAt(elapsed.days);

@@ -1,7 +1,8 @@
 import { type DateKey, monthGrid, type MonthKey, recentWeeks, shiftMonth } from '@nocontact/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { firstWeekday, format } from '@/services/locale';
+import { format } from '@/services/locale';
+import { firstWeekday } from '@/services/weekStart';
 import { size, space } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';

@@ -59,6 +59,9 @@ function SlidingPanel({ open, title, onClose, children }: SheetProps) {
             animatedIndex={position}
             animationConfigs={SLIDE}
             enablePanDownToClose
+            // Room for overdrag would stay scrolled into view after a field takes the focus.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             enableContentPanningGesture={false}
             onClose={onClose}
             // The library's own parts present themselves as sliders and hide what is inside.

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, tabularDigits } from '@/theme';
+import { space } from '@/theme';
 import { AppText } from './AppText';
 
 export interface Stat {
@@ -18,7 +18,7 @@ export function Stats({ items }: StatsProps): ReactElement {
     <View style={styles.stats}>
       {items.map(({ label, value, testID }) => (
         <View key={label} accessible style={styles.stat}>
-          <AppText variant="screen" testID={testID} style={tabularDigits}>
+          <AppText variant="screen" testID={testID}>
             {value}
           </AppText>
           <AppText variant="caption" tone="muted" centered>

@@ -30,8 +30,3 @@ export const format = {
   weekday: (date: DateKey): string => ofDate(date, { weekday: 'long' }),
   weekdayLetter: (date: DateKey): string => ofDate(date, { weekday: 'narrow' }),
 };
-
-/** Sunday is 0. */
-export function firstWeekday(): number {
-  return (getCalendars()[0].firstWeekday ?? 2) - 1;
-}

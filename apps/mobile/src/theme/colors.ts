@@ -10,6 +10,8 @@ export const lightColors = {
   sunken: '#E9EFF3',
   /** The chosen segment on a track. */
   raised: WHITE as string,
+  /** Under the ring, so that no wash muddies its track. */
+  face: '#FFFFFFD9',
   line: '#E2E8F0',
   /** The edge of an empty control. */
   outline: '#7C8BA1',
@@ -33,6 +35,7 @@ export const darkColors: Colors = {
   card: '#161F33',
   sunken: '#222D45',
   raised: '#38466A',
+  face: '#0B122099',
   line: '#27334D',
   outline: '#73819B',
   text: '#F4F7FB',
@@ -44,7 +47,7 @@ export const darkColors: Colors = {
   warm: '#FDBA74',
   warmSoft: '#43260F',
   scrim: '#000000A6',
-  shadow: '0 10px 30px rgba(0, 0, 0, 0.25)',
+  shadow: '0 0 0 1px rgba(255, 255, 255, 0.05)',
 };
 
 export const ACTION_GRADIENT = ['#0F8076', '#115E59'] as const;
@@ -56,7 +59,9 @@ export function useColors(): Colors {
 export interface Tones {
   /** For marks and text on a card. */
   solid: string;
-  /** For what is drawn on `solid`. */
+  /** A livelier `solid`, for marks that carry no text. */
+  mark: string;
+  /** For what is drawn on `solid` or `mark`. */
   onSolid: string;
   /** Halfway to `solid`, for a day that is partly done. */
   half: string;
@@ -70,16 +75,18 @@ export function tonesOf(hue: Hue, { scheme, card }: Colors): Tones {
   return scheme === 'dark'
     ? {
         solid: hue.bright,
+        mark: mix(hue.bright, hue.strong, 0.25),
         onSolid: NIGHT,
-        half: mix(card, hue.bright, 0.28),
+        half: mix(card, hue.bright, 0.38),
         soft: mix(card, hue.bright, 0.14),
-        wash: mix('#141D36', hue.deep, 0.4),
+        wash: mix('#0E1629', hue.deep, 0.3),
         canvas: NIGHT,
       }
     : {
         solid: hue.strong,
+        mark: mix(hue.strong, hue.bright, 0.28),
         onSolid: WHITE,
-        half: mix(card, hue.strong, 0.36),
+        half: mix(card, hue.bright, 0.45),
         soft: mix(card, hue.pale, 0.42),
         wash: mix(card, hue.pale, 0.46),
         canvas: mix('#FDFEFF', hue.pale, 0.08),

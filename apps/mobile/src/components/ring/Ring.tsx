@@ -23,8 +23,10 @@ export function Ring({ level, fill, size, live, from, children }: RingProps): Re
   // Nothing is redrawn until the arc would move by about a point.
   const steps = Math.round(size * 2.5);
   const steppedFill = Math.floor(fill * steps) / steps;
+  const { face } = useColors();
   return (
     <View style={[styles.centre, { width: size, height: size }]}>
+      <View style={[styles.face, discOf(size), { backgroundColor: face }]} />
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.centre]}>
         <Drawing level={level} fill={steppedFill} size={size} live={live} from={from} />
       </View>
@@ -80,17 +82,20 @@ function StillRing({ look, fill, size }: LiveRingProps) {
 
 /** Holds the ring's place until Skia has loaded. */
 function Track({ look, size }: LiveRingProps) {
-  const width = (size * (2 * RADIUS + STROKE)) / SIDE;
   const style = {
-    width,
-    height: width,
-    borderRadius: radius.pill,
+    ...discOf(size),
     borderWidth: (size * STROKE) / SIDE,
     borderColor: withAlpha(look.hue.bright, 0.19),
   };
   return <View style={style} />;
 }
 
+function discOf(size: number) {
+  const width = (size * (2 * RADIUS + STROKE)) / SIDE;
+  return { width, height: width, borderRadius: radius.pill };
+}
+
 const styles = StyleSheet.create({
+  face: { position: 'absolute' },
   centre: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -47,7 +47,7 @@ export function HistoryScreen({ journey }: JourneyProps): ReactElement {
         ]}
       />
       <AppText variant="note" tone="muted" centered>
-        Every day without contact counts, whichever run it was in.
+        Days from every run count.
       </AppText>
     </Card>
   );

@@ -1,7 +1,6 @@
 import { counted, DAY_MS, MILESTONES, levelAt, wholeDays } from '@nocontact/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { type JourneyProps, JourneyScreen } from '@/components/JourneyScreen';
 import { LiveCounter } from '@/components/LiveCounter';
@@ -20,7 +19,6 @@ import { ResetSheet } from './ResetSheet';
 
 export function HomeScreen({ journey }: JourneyProps): ReactElement {
   const { id, resets } = journey;
-  const { width, height } = useWindowDimensions();
   const days = wholeDays(useElapsed(journey.startAt, DAY_MS));
   const [resetting, setResetting] = useState(false);
   const [newLevel, dismissLevel] = useCelebration(journey, days, resetting);
@@ -53,10 +51,7 @@ export function HomeScreen({ journey }: JourneyProps): ReactElement {
             />
           </RowGroup>
         )}
-        <LiveCounter
-          startAt={journey.startAt}
-          size={Math.round(Math.min(320, width - 48, Math.max(240, height * 0.33)))}
-        />
+        <LiveCounter startAt={journey.startAt} />
         <LevelLines journey={journey} days={days} />
         <Checklist journey={journey} />
         <RowGroup>

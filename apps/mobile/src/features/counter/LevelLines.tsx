@@ -22,9 +22,9 @@ interface LevelLinesProps extends JourneyProps {
 }
 
 function recordLine(record: number, days: number): string {
-  if (days > record) return 'This is your longest run yet.';
-  if (days === record) return `You have matched your longest run of ${counted(record, 'day')}.`;
-  return `Your longest run is ${counted(record, 'day')}. You can get there again.`;
+  if (days > record) return 'This is your longest run yet';
+  if (days === record) return `Level with your longest run: ${counted(record, 'day')}`;
+  return `Your longest run, to reach again: ${counted(record, 'day')}`;
 }
 
 export function LevelLines({ journey, days }: LevelLinesProps): ReactElement {

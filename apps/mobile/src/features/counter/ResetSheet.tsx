@@ -35,7 +35,7 @@ export function ResetSheet({ journeyId, open, onClose }: ResetSheetProps): React
         label="Note"
         optional
         multiline
-        placeholder="What happened, or what might help next time"
+        placeholder="What might help next time?"
         limit={LIMITS.resetNote}
         value={note}
         onChangeText={setNote}

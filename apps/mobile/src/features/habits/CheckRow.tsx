@@ -27,8 +27,8 @@ export const CheckRow = memo(function CheckRow({
   onTick,
 }: CheckRowProps): ReactElement {
   const colors = useColors();
-  const { solid, onSolid } = tonesOf(hue, colors);
-  const fill = title === undefined ? colors.outline : solid;
+  const { mark, onSolid } = tonesOf(hue, colors);
+  const fill = title === undefined ? colors.outline : mark;
   const pop = useAnimatedStyle(() => ({ transform: [{ scale: withSpring(done ? 1 : 0.4, POP) }] }));
 
   const content = (

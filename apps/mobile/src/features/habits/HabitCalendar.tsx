@@ -30,7 +30,7 @@ const LEGEND = { complete: 'Complete', partial: 'Partial', missed: 'Missed' } as
 export function HabitCalendar({ state, hue, habitId }: HabitCalendarProps): ReactElement {
   const colors = useColors();
   const tones = tonesOf(hue, colors);
-  const fills = { ...dayFills(tones, colors), none: 'transparent' };
+  const fills = { ...dayFills(tones, colors), complete: tones.solid, none: 'transparent' };
   const { today } = state;
   const [month, setMonth] = useState(monthOf(today));
   const [picked, setPicked] = useState<DateKey>();
@@ -64,7 +64,7 @@ export function HabitCalendar({ state, hue, habitId }: HabitCalendarProps): Reac
           { backgroundColor: fills[open ? 'none' : status.result], borderColor: rim },
         ]}
       >
-        <AppText variant="caption" color={ink[status.result]} maxFontSizeMultiplier={1.5}>
+        <AppText variant="caption" color={ink[status.result]} maxScale={1.4}>
           {dayOfMonth(date)}
         </AppText>
       </Tap>

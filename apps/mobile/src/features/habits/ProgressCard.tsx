@@ -50,8 +50,8 @@ export function ProgressCard({ state, hue }: ProgressCardProps): ReactElement {
         <HeatMap
           weeks={weeks}
           fills={dayFills(tonesOf(hue, colors), colors)}
-          gap={4}
-          cellRadius={5}
+          gap={3}
+          cellRadius={4}
         />
       </View>
     </Card>

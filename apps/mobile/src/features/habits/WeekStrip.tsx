@@ -42,10 +42,10 @@ interface StripDayProps extends DayStatus {
 
 const StripDay = memo(function StripDay({ date, shown, hue, ...status }: StripDayProps) {
   const colors = useColors();
-  const { solid, onSolid, half } = tonesOf(hue, colors);
+  const { solid, mark, onSolid, half } = tonesOf(hue, colors);
   const complete = status.result === 'complete';
   const dot = {
-    backgroundColor: complete ? solid : colors.sunken,
+    backgroundColor: complete ? mark : colors.sunken,
     opacity: status.result === 'none' && !shown ? 0.5 : 1,
   };
   return (
@@ -67,7 +67,7 @@ const StripDay = memo(function StripDay({ date, shown, hue, ...status }: StripDa
             ]}
           />
         )}
-        {shown && <View style={[styles.rim, { borderColor: solid }]} />}
+        {shown && <View style={[styles.rim, { borderColor: mark }]} />}
         {complete && <Icon name="checkmark" size={16} color={onSolid} />}
       </View>
     </View>

@@ -3,7 +3,7 @@ import { type Colors, mix, type Tones } from '@/theme';
 
 export function dayFills(tones: Tones, { sunken, card }: Colors): Record<DayResult, string> {
   return {
-    complete: tones.solid,
+    complete: tones.mark,
     partial: tones.half,
     missed: sunken,
     none: mix(card, sunken, 0.4),

@@ -12,7 +12,7 @@ import { Ring } from '@/components/ring/Ring';
 import { Tap } from '@/components/Tap';
 import { useTextScale } from '@/services/textScale';
 import { useElapsed } from '@/services/useClock';
-import { accentHue, LARGE_TEXT, radius, space, tabularDigits, tonesOf, useColors } from '@/theme';
+import { accentHue, LARGE_TEXT, radius, space, tonesOf, useColors } from '@/theme';
 import { useLevelMark } from '../counter';
 import { RELATION_NAMES } from './relations';
 
@@ -31,9 +31,7 @@ export function JourneyCard({ journey }: JourneyProps): ReactElement {
       picture={<Ring level={level} fill={ringFill(ms)} size={72} />}
     >
       <View style={styles.count}>
-        <AppText variant="screen" style={tabularDigits}>
-          {withCommas(days)}
-        </AppText>
+        <AppText variant="screen">{withCommas(days)}</AppText>
         <AppText variant="caption" tone="muted">
           {days === 1 ? 'day' : 'days'}
         </AppText>

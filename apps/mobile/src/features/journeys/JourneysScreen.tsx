@@ -63,7 +63,7 @@ function Title() {
         <AppText variant="label" tone="tint">
           One day at a time
         </AppText>
-        <AppText heading={1} variant="hero" maxFontSizeMultiplier={1.5}>
+        <AppText heading={1} variant="hero">
           Your journeys
         </AppText>
       </View>

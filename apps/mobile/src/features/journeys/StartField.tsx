@@ -5,7 +5,7 @@ import { FieldError, Labelled } from '@/components/Field';
 import { format } from '@/services/locale';
 import { MomentInput } from '@/services/MomentInput';
 import { useTextScale } from '@/services/textScale';
-import { fontFamilies, space, useColors } from '@/theme';
+import { fontFamilies, radius, space, useColors } from '@/theme';
 
 interface StartFieldProps {
   value: number;
@@ -19,7 +19,7 @@ const PARTS = [
 ] as const;
 
 export function StartField({ value, error, onChange }: StartFieldProps): ReactElement {
-  const { text, card, tint, scheme } = useColors();
+  const { text, card, tint, outline, danger, scheme } = useColors();
   const flexBasis = 150 * useTextScale();
   return (
     <View style={styles.field}>
@@ -27,16 +27,18 @@ export function StartField({ value, error, onChange }: StartFieldProps): ReactEl
         {PARTS.map(({ mode, label }) => (
           <View key={mode} style={[styles.part, { flexBasis }]}>
             <Labelled label={label}>
-              <MomentInput
-                mode={mode}
-                label={label}
-                value={value}
-                display={Number.isNaN(value) ? '' : format[mode](value)}
-                colors={{ text, fill: card, accent: tint }}
-                scheme={scheme}
-                fontFamily={fontFamilies.regular}
-                onChange={onChange}
-              />
+              <View style={[styles.box, { borderColor: error ? danger : outline }]}>
+                <MomentInput
+                  mode={mode}
+                  label={label}
+                  value={value}
+                  display={Number.isNaN(value) ? '' : format[mode](value)}
+                  colors={{ text, fill: card, accent: tint }}
+                  scheme={scheme}
+                  fontFamily={fontFamilies.regular}
+                  onChange={onChange}
+                />
+              </View>
             </Labelled>
           </View>
         ))}
@@ -55,5 +57,6 @@ export function StartField({ value, error, onChange }: StartFieldProps): ReactEl
 const styles = StyleSheet.create({
   field: { gap: space.sm },
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  box: { borderWidth: 1, borderRadius: radius.field + 1 },
   part: { flexGrow: 1, flexShrink: 1 },
 });

@@ -23,7 +23,7 @@ export function PhotosScreen({ journey }: JourneyProps): ReactElement {
   function renderDay(date: DateKey) {
     const photo = photos.find((candidate) => candidate.date === date);
     const number = (color?: string) => (
-      <AppText variant="caption" tone="muted" color={color} maxFontSizeMultiplier={1.5}>
+      <AppText variant="caption" tone="muted" color={color} maxScale={1.4}>
         {dayOfMonth(date)}
       </AppText>
     );
@@ -69,7 +69,7 @@ export function PhotosScreen({ journey }: JourneyProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  day: { minHeight: 56 },
+  day: { minHeight: 50, borderRadius: 10 },
   badge: {
     position: 'absolute',
     left: 2,

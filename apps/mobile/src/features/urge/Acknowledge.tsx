@@ -49,7 +49,7 @@ export function Acknowledge({ intensity, trigger, onChange }: AcknowledgeProps):
         label="Trigger"
         optional
         multiline
-        placeholder="What set it off? A song, a place, the hour"
+        placeholder="What set it off?"
         limit={LIMITS.trigger}
         value={trigger}
         onChangeText={(text) => onChange({ trigger: text })}

@@ -20,12 +20,12 @@ export function Celebrate({ journey, resisted, wroteLetter }: CelebrateProps): R
           ? 'Your letter is safe in your journal, and your time is still counting.'
           : 'You let it pass, and your time is still counting.'}
       </StepIntro>
-      <LiveCounter startAt={journey.startAt} size={270} />
       {resisted !== undefined && (
         <Card>
           <Stats items={[{ label, value: withCommas(resisted), testID: 'urges-resisted' }]} />
         </Card>
       )}
+      <LiveCounter startAt={journey.startAt} />
     </>
   );
 }

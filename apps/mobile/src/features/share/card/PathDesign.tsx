@@ -85,7 +85,7 @@ function Step({ content: { days, paint }, px, milestone, height, wide }: StepPro
     gap: px(22),
     paddingHorizontal: px(22),
     borderRadius: px(28),
-    backgroundColor: current ? withAlpha(paint.onHighlight, 0.45) : undefined,
+    backgroundColor: current ? withAlpha(paint.highlight, 0.12) : undefined,
   };
   const color = reached ? paint.ink : paint.soft;
   return (

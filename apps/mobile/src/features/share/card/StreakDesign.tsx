@@ -13,7 +13,7 @@ export function StreakDesign(props: DesignProps): ReactElement {
   const { content, px } = props;
   const { days, paint, streak, label } = content;
   const story = content.size === 'story';
-  const mapWidth = story ? (label ? 780 : 880) : label ? 760 : 900;
+  const mapWidth = label ? 720 : 820;
   const fills = {
     complete: paint.highlight,
     partial: withAlpha(paint.highlight, 0.42),
@@ -21,7 +21,7 @@ export function StreakDesign(props: DesignProps): ReactElement {
     none: withAlpha(paint.ink, 0.08),
   };
   return (
-    <View style={[styles.centre, { gap: px(story ? 44 : 26) }]}>
+    <View style={[styles.centre, { gap: px(story ? 60 : label ? 28 : 42) }]}>
       <Label {...props} largest={story ? 38 : 30} />
       <View style={styles.centre}>
         <DayCount {...props} largest={story ? 184 : 156} />
@@ -29,7 +29,7 @@ export function StreakDesign(props: DesignProps): ReactElement {
           {levelAt(days).name}
         </Words>
       </View>
-      <View style={[styles.centre, { width: px(mapWidth), gap: px(story ? 30 : 22) }]}>
+      <View style={[styles.centre, { width: px(mapWidth), gap: px(story ? 36 : 26) }]}>
         <HeatMap
           weeks={story ? content.weeks.slice(-STORY_WEEKS) : content.weeks}
           fills={fills}

@@ -22,11 +22,7 @@ export const PALETTE_NAMES: Record<CardPalette, string> = {
 
 function onColour(hue: Hue, look: LevelLook): Paint {
   return {
-    ground: {
-      top: mix(hue.strong, hue.deep, 0.2),
-      bottom: mix(hue.deep, NIGHT, 0.35),
-      glow: hue.strong,
-    },
+    ground: { top: hue.strong, bottom: hue.dusk, glow: mix(hue.strong, hue.dusk, 0.3) },
     ink: WHITE,
     soft: mix(WHITE, hue.pale, 0.25),
     highlight: WHITE,
@@ -44,7 +40,7 @@ export function paintOf(palette: CardPalette, level: Level, accent: Hue): Paint 
   switch (palette) {
     case 'night':
       return {
-        ground: { top: '#0E1530', bottom: '#080D18', glow: mix(look.hue.deep, '#161B45', 0.3) },
+        ground: { top: '#0E1530', bottom: '#080D18', glow: mix(look.hue.dusk, '#1B2158', 0.55) },
         ink: WHITE,
         soft: '#D3DAE8',
         highlight: mix(look.hue.bright, look.hue.pale, 0.4),

@@ -91,7 +91,7 @@ interface PillProps extends Pick<DesignProps, 'px'> {
   children: ReactNode;
 }
 
-export function Pill({ px, color, children }: PillProps): ReactElement {
+function Pill({ px, color, children }: PillProps): ReactElement {
   const box = {
     gap: px(12),
     paddingHorizontal: px(30),
