@@ -9,28 +9,37 @@ import { Tap } from './Tap';
 import { SwitchKnob } from './Toggle';
 
 interface RowGroupProps {
+  note?: string;
   children: ReactNode;
 }
 
-export function RowGroup({ children }: RowGroupProps): ReactElement {
+export function RowGroup({ note, children }: RowGroupProps): ReactElement {
   const { line } = useColors();
   return (
-    <Card style={styles.group}>
-      {Children.toArray(children).map((row, index) => (
-        <View
-          key={(row as ReactElement).key}
-          style={index > 0 && [styles.ruled, { borderColor: line }]}
-        >
-          {row}
-        </View>
-      ))}
-    </Card>
+    <View style={styles.section}>
+      <Card style={styles.group}>
+        {Children.toArray(children).map((row, index) => (
+          <View
+            key={(row as ReactElement).key}
+            style={index > 0 && [styles.ruled, { borderColor: line }]}
+          >
+            {row}
+          </View>
+        ))}
+      </Card>
+      {note !== undefined && (
+        <AppText variant="note" tone="muted" style={styles.note}>
+          {note}
+        </AppText>
+      )}
+    </View>
   );
 }
 
 interface RowProps {
   icon: IconName;
   title: string;
+  /** Says what a switch's state means. A button shows only its name, as voice control expects. */
   detail?: string;
   onPress(): void;
   danger?: boolean;
@@ -74,6 +83,8 @@ export function Row({ icon, title, detail, onPress, danger, checked }: RowProps)
 }
 
 const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  note: { paddingHorizontal: space.lg },
   group: { paddingVertical: 0, gap: 0 },
   ruled: { borderTopWidth: 1 },
   row: {

@@ -1,7 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useBrowserBack } from '@/services/browserBack';
 import { Confirm } from './Confirm';
 
 interface LeaveGuardOptions {
@@ -30,6 +31,7 @@ export function useLeaveGuard({
   const released = useRef(false);
   const [exit, setExit] = useState<() => void>();
 
+  useBrowserBack(useIsFocused() && active, navigation.goBack);
   usePreventRemove(active, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (released.current) return leave();

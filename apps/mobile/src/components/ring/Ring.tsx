@@ -1,12 +1,12 @@
 import type { Level } from '@nocontact/domain';
 import { type ComponentType, lazy, memo, type ReactElement, type ReactNode, Suspense } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
-import { loadSkiaRuntime } from '@/services/skiaRuntime';
 import { type LevelLook, lookOf, radius, tonesOf, useColors, withAlpha } from '@/theme';
 import { Icon } from '../Icon';
-import { useDrawing } from '../useDrawing';
+import type { LiveRingProps } from '../skia/LiveRing.skia';
+import { loadSkia } from '../skia/loadSkia';
+import { useDrawing } from '../skia/useDrawing';
 import { RADIUS, SIDE, STROKE } from './geometry';
-import type { LiveRingProps } from './LiveRing.skia';
 
 interface RingProps {
   level: Level;
@@ -56,12 +56,10 @@ const Drawing = memo(function Drawing({ level, live, ...ring }: Omit<RingProps, 
 });
 
 const LiveRing = lazy<ComponentType<LiveRingProps>>(() =>
-  loadSkiaRuntime()
-    .then(() => import('./LiveRing.skia'))
-    .then(
-      (module) => ({ default: module.LiveRing }),
-      () => ({ default: Track }),
-    ),
+  loadSkia().then(
+    (skia) => ({ default: skia.LiveRing }),
+    () => ({ default: Track }),
+  ),
 );
 
 export function useRingImage(
@@ -69,8 +67,8 @@ export function useRingImage(
   fill: number,
   pixels: number,
 ): string | null | undefined {
-  return useDrawing(JSON.stringify([look, fill, pixels]), async () =>
-    (await import('./RingArt.skia')).drawRing(look, fill, pixels),
+  return useDrawing(JSON.stringify([look, fill, pixels]), (skia) =>
+    skia.drawRing(look, fill, pixels),
   );
 }
 

@@ -73,7 +73,7 @@ function Step({ achievement: { milestone, at, unlocked }, current }: StepProps) 
       </View>
       <View style={[styles.words, isLast && styles.lastWords]}>
         <View style={styles.head}>
-          <AppText variant="card" tone={unlocked ? 'text' : 'muted'}>
+          <AppText variant="card" maxScale={1.4} tone={unlocked ? 'text' : 'muted'}>
             {milestone.name}
           </AppText>
           {current && (

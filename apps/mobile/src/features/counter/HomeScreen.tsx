@@ -1,4 +1,4 @@
-import { counted, DAY_MS, MILESTONES, levelAt, wholeDays } from '@nocontact/domain';
+import { DAY_MS, wholeDays } from '@nocontact/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { IconButton } from '@/components/Button';
@@ -42,11 +42,10 @@ export function HomeScreen({ journey }: JourneyProps): ReactElement {
         scrollResetKey={resets.length}
       >
         {journey.archived && (
-          <RowGroup>
+          <RowGroup note="This journey is archived. Everything in it is kept.">
             <Row
               icon="archive-outline"
               title="Restore"
-              detail="This journey is archived. Everything in it is kept."
               onPress={() => void saved(setArchived(id, false))}
             />
           </RowGroup>
@@ -54,25 +53,14 @@ export function HomeScreen({ journey }: JourneyProps): ReactElement {
         <LiveCounter startAt={journey.startAt} />
         <LevelLines journey={journey} days={days} />
         <Checklist journey={journey} />
-        <RowGroup>
+        <RowGroup note="If contact happens, you can start again. Nothing you wrote or built is lost.">
           <Row
             icon="ribbon-outline"
             title="Achievements"
-            detail={`${levelAt(days).order} of ${MILESTONES.length} levels reached`}
             onPress={() => router.push(paths.achievements(id))}
           />
-          <Row
-            icon="time-outline"
-            title="History"
-            detail={resets.length > 0 ? counted(resets.length + 1, 'attempt') : 'Your first run'}
-            onPress={() => router.push(paths.history(id))}
-          />
-          <Row
-            icon="refresh-outline"
-            title="Reset start"
-            detail="If contact happened. No judgement."
-            onPress={() => setResetting(true)}
-          />
+          <Row icon="time-outline" title="History" onPress={() => router.push(paths.history(id))} />
+          <Row icon="refresh-outline" title="Reset start" onPress={() => setResetting(true)} />
         </RowGroup>
       </JourneyScreen>
       <ResetSheet journeyId={id} open={resetting} onClose={() => setResetting(false)} />

@@ -56,6 +56,8 @@ export function JournalScreen({ journey }: JourneyProps): ReactElement {
       floating={<AddButton label="New entry" onPress={write} />}
     >
       <FlashList
+        // Recycled rows keep their old place in the reading order, so a new top row starts afresh.
+        key={page?.entries[0]?.id}
         data={page?.entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <EntryCard entry={item} />}

@@ -38,20 +38,13 @@ export function EditJourneyScreen({ journey }: JourneyProps): ReactElement {
           return () => goBack(paths.home(id));
         }}
       >
-        <RowGroup>
+        <RowGroup note="An archived journey keeps everything and goes quiet. Deleting is for good.">
           <Row
             icon="archive-outline"
             title={archived ? 'Restore' : 'Archive'}
-            detail={archived ? 'Bring it back to your list' : 'Keep everything, out of sight'}
             onPress={toggleArchived}
           />
-          <Row
-            danger
-            icon="trash-outline"
-            title="Delete"
-            detail="Remove this journey for good"
-            onPress={() => setConfirming(true)}
-          />
+          <Row danger icon="trash-outline" title="Delete" onPress={() => setConfirming(true)} />
         </RowGroup>
       </JourneyForm>
       <Confirm

@@ -1,8 +1,8 @@
-import { counted, levelAt, ringFill, wholeDays, withCommas } from '@nocontact/domain';
+import { levelAt, ringFill, wholeDays, withCommas } from '@nocontact/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/Icon';
@@ -17,6 +17,9 @@ import { useLevelMark } from '../counter';
 import { RELATION_NAMES } from './relations';
 
 const MINUTE_MS = 60_000;
+// Below this width only a short label fits between the ring and the count.
+const ROOMY_WIDTH = 375;
+const SHORT_LABEL = 8;
 
 export function JourneyCard({ journey }: JourneyProps): ReactElement {
   const ms = useElapsed(journey.startAt, MINUTE_MS);
@@ -27,7 +30,6 @@ export function JourneyCard({ journey }: JourneyProps): ReactElement {
     <Frame
       journey={journey}
       status={level.name}
-      spoken={`${counted(days, 'day')}, ${level.name}`}
       picture={<Ring level={level} fill={ringFill(ms)} size={72} />}
     >
       <View style={styles.count}>
@@ -43,19 +45,19 @@ export function JourneyCard({ journey }: JourneyProps): ReactElement {
 export function ArchivedCard({ journey }: JourneyProps): ReactElement {
   const { muted, sunken } = useColors();
   const picture = <IconTile name="archive-outline" size={48} color={muted} fill={sunken} />;
-  return <Frame journey={journey} status="Archived" spoken="archived" picture={picture} />;
+  return <Frame journey={journey} status="Archived" picture={picture} />;
 }
 
 interface FrameProps extends JourneyProps {
   status: string;
-  spoken: string;
   picture: ReactNode;
   children?: ReactNode;
 }
 
-function Frame({ journey, status, spoken, picture, children }: FrameProps) {
+function Frame({ journey, status, picture, children }: FrameProps) {
   const colors = useColors();
-  const stacked = useTextScale() > LARGE_TEXT;
+  const tight = useWindowDimensions().width < ROOMY_WIDTH && journey.label.length > SHORT_LABEL;
+  const stacked = useTextScale() > LARGE_TEXT || tight;
   const words = (
     <View style={stacked ? styles.ownLine : styles.words}>
       <AppText variant="card">{journey.label}</AppText>
@@ -65,7 +67,7 @@ function Frame({ journey, status, spoken, picture, children }: FrameProps) {
     </View>
   );
   return (
-    <Tap label={`${journey.label}, ${spoken}`} onPress={() => router.push(paths.home(journey.id))}>
+    <Tap onPress={() => router.push(paths.home(journey.id))}>
       <Card style={[styles.card, stacked && styles.stacked]}>
         {!journey.archived && (
           <LinearGradient
@@ -75,10 +77,10 @@ function Frame({ journey, status, spoken, picture, children }: FrameProps) {
             style={styles.tint}
           />
         )}
+        {stacked && words}
         {picture}
         {!stacked && words}
         {children}
-        {stacked && words}
       </Card>
     </Tap>
   );

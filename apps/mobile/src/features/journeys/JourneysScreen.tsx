@@ -100,6 +100,8 @@ function JourneyList({ journeys }: { journeys: Journey[] }) {
 
   return (
     <FlashList
+      // Recycled rows keep their old place in the reading order, so a new order starts afresh.
+      key={current.map(({ id }) => id).join()}
       data={items}
       extraData={folded}
       keyExtractor={(item) => (item === ARCHIVE_HEADING ? item : item.id)}

@@ -25,26 +25,23 @@ export function SettingsScreen(): ReactElement {
   return (
     <>
       <Screen header={<Header title="Settings" parent={paths.journeys} />}>
-        <RowGroup>
+        <RowGroup note="Everything stays on this device. There is no account and no tracking.">
           <Row
             icon="lock-closed-outline"
             title="Privacy"
-            detail="Everything stays on this device"
             onPress={() => router.push(paths.privacy)}
           />
           <Row
             icon="information-circle-outline"
             title="About"
-            detail="Version, licences and getting help"
             onPress={() => router.push(paths.about)}
           />
         </RowGroup>
-        <RowGroup>
+        <RowGroup note="Erases every journey, entry and photo.">
           <Row
             danger
             icon="trash-outline"
             title="Delete all data"
-            detail="Every journey, entry and photo"
             onPress={() => setDeleting(true)}
           />
         </RowGroup>

@@ -1,9 +1,10 @@
 import type { CardPalette, Level } from '@nocontact/domain';
+import type { Ground } from '@/components/skia/ground.skia';
 import { type Hue, hues, INK, type LevelLook, lookOf, mix, NIGHT, WHITE } from '@/theme';
 
 /** Text is `ink`, `soft` or `highlight`, and each reads on every part of the ground. */
 export interface Paint {
-  ground: { top: string; bottom: string; glow: string };
+  ground: Ground;
   ink: string;
   soft: string;
   highlight: string;
@@ -31,7 +32,7 @@ function onColour(hue: Hue, look: LevelLook): Paint {
   };
 }
 
-function onLight(ground: Paint['ground'], highlight: string, ring: LevelLook): Paint {
+function onLight(ground: Ground, highlight: string, ring: LevelLook): Paint {
   return { ground, ink: INK, soft: '#3F4C60', highlight, onHighlight: WHITE, ring };
 }
 

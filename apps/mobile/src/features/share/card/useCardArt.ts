@@ -1,5 +1,5 @@
 import { useRingImage } from '@/components/ring/Ring';
-import { useDrawing } from '@/components/useDrawing';
+import { useDrawing } from '@/components/skia/useDrawing';
 import { CARD_FRAMES, type CardContent } from './content';
 import { MEDAL_PIXELS } from './RingDesign';
 
@@ -11,8 +11,8 @@ export interface CardArt {
 
 export function useCardArt({ size, paint, days }: CardContent): CardArt {
   const { width, height } = CARD_FRAMES[size];
-  const ground = useDrawing(JSON.stringify([paint.ground, size]), async () =>
-    (await import('./ground.skia')).drawGround(paint.ground, height / width),
+  const ground = useDrawing(JSON.stringify([paint.ground, size]), (skia) =>
+    skia.drawGround(paint.ground, height / width),
   );
   // Day 0 has earned no medal yet, so its ring is still open.
   const medal = useRingImage(paint.ring, days > 0 ? 1 : 0.04, MEDAL_PIXELS);

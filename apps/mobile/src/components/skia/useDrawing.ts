@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { loadSkiaRuntime } from '@/services/skiaRuntime';
+import { loadSkia, type Skia } from './loadSkia';
 
 // Enough for a full list of journeys and a few cards.
 const MOST_KEPT = 40;
@@ -15,13 +15,16 @@ function keep(key: string, uri: string): void {
  * An image drawn by Skia, as a data URI: undefined until it is ready, null if drawing failed.
  * `key` has to name everything that `draw` depends on.
  */
-export function useDrawing(key: string, draw: () => Promise<string>): string | null | undefined {
+export function useDrawing(
+  key: string,
+  draw: (skia: Skia) => Promise<string>,
+): string | null | undefined {
   const [result, setResult] = useState<{ key: string; uri: string | null }>();
 
   useEffect(() => {
     let wanted = true;
     const known = drawings.get(key);
-    (known ? Promise.resolve(known) : loadSkiaRuntime().then(draw)).then(
+    (known ? Promise.resolve(known) : loadSkia().then(draw)).then(
       (uri) => {
         keep(key, uri);
         if (wanted) setResult({ key, uri });

@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import type { DerivedValue } from 'react-native-reanimated';
 import { type LevelLook, WHITE } from '@/theme';
-import { rasterize } from '../rasterize.skia';
+import { rasterize } from './rasterize.skia';
 import {
   ARC_PATH,
   CENTRE,
@@ -19,7 +19,7 @@ import {
   SIDE,
   SPARKS_PATH,
   STROKE,
-} from './geometry';
+} from '../ring/geometry';
 
 interface RingArtProps {
   look: LevelLook;

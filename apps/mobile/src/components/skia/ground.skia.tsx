@@ -1,15 +1,17 @@
 import { Fill, LinearGradient, RadialGradient } from '@shopify/react-native-skia';
-import { rasterize } from '@/components/rasterize.skia';
+import { rasterize } from './rasterize.skia';
 import { withAlpha } from '@/theme';
-import type { Paint } from './palettes';
+
+export interface Ground {
+  top: string;
+  bottom: string;
+  glow: string;
+}
 
 // The ground has no edges, so a small image stretches without loss and is ready at once.
 const WIDTH = 270;
 
-export function drawGround(
-  { top, bottom, glow }: Paint['ground'],
-  aspect: number,
-): Promise<string> {
+export function drawGround({ top, bottom, glow }: Ground, aspect: number): Promise<string> {
   const height = Math.round(WIDTH * aspect);
   const art = (
     <>
