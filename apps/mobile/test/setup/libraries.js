@@ -23,8 +23,13 @@ jest.mock('expo-font', () => ({
 jest.mock('@shopify/react-native-skia/lib/commonjs/Platform', () => ({ OS: 'web', PixelRatio: 1 }));
 jest.mock('@shopify/react-native-skia', () => {
   const skia = require('@shopify/react-native-skia/lib/module/mock').Mock(global.CanvasKit);
-  // The library's mock returns nothing here. This image is one blank pixel.
-  return { ...skia, drawAsImage: async () => skia.Skia.Surface.Make(1, 1).makeImageSnapshot() };
+  // The library's mock returns nothing here. This picture is blank.
+  async function drawAsPicture(_, bounds) {
+    const recorder = skia.Skia.PictureRecorder();
+    recorder.beginRecording(bounds);
+    return recorder.finishRecordingAsPicture();
+  }
+  return { ...skia, drawAsPicture };
 });
 
 // FlashList's own jestSetup.js replaces the list with an export that doesn't exist.
@@ -37,3 +42,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+// The test renderer has no native views, and the bottom sheet warns when it finds none.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
