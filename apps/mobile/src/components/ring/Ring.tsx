@@ -83,7 +83,7 @@ function Track({ look, size }: LiveRingProps) {
   const style = {
     ...discOf(size),
     borderWidth: (size * STROKE) / SIDE,
-    borderColor: withAlpha(look.hue.bright, 0.19),
+    borderColor: withAlpha(look.hue.bright, 0.25),
   };
   return <View style={style} />;
 }

@@ -51,7 +51,7 @@ export function RingArt({ look, size, fill, knobTurn }: RingArtProps): ReactElem
           end={{ x: CENTRE + 70, y: CENTRE + RADIUS }}
           colors={[...look.gradient]}
         />
-        <Circle {...circle} r={RADIUS} strokeWidth={STROKE} opacity={0.19} />
+        <Circle {...circle} r={RADIUS} strokeWidth={STROKE} opacity={0.25} />
         {look.innerLine && <Circle {...circle} r={INSIDE} strokeWidth={1.2} opacity={0.5} />}
         {look.innerDots && <Path path={dotsPath(12, INSIDE, () => 2)} opacity={0.85} />}
         {look.outerDots > 0 && (
