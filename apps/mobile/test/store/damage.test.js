@@ -1,4 +1,4 @@
-import { entryDoc, entryName, habitsDoc } from '@/store/documents';
+import { entryDoc, entryName, habitsDoc, photosDoc } from '@/store/documents';
 import { useCache } from '@/store/engine/cache';
 import { saveEntry } from '@/store/entries';
 import { deleteEverything, deleteJourney } from '@/store/erase';
@@ -7,6 +7,7 @@ import { readProblems } from '@/store/problems';
 import { Seed } from '../data/seed';
 import { ACTIONS, livedIn, targets, words } from './support/actions';
 import {
+  cutOffReadOnce,
   failReadOnce,
   install,
   NOW,
@@ -89,20 +90,12 @@ describe('D1: three entries, and one of them is badly read once', () => {
   const entries = ['One', 'Two', 'Three'].map((body) => seed.entry(journey, { body }));
   const { key } = entryDoc(journey.id, entryName(entries[1]));
 
-  function cutOffOnce() {
-    storage.onRead = (read, value) => {
-      if (read !== key) return value;
-      storage.onRead = (_, whole) => whole;
-      return value.slice(0, 20);
-    };
-  }
-
   test.each([
-    ['fails', () => failReadOnce(key)],
-    ['is cut off', cutOffOnce],
+    ['fails', failReadOnce],
+    ['is cut off', cutOffReadOnce],
   ])('the read %s', async (_, arm) => {
     await install(seed);
-    await relaunch(arm);
+    await relaunch(() => arm(key));
     await read('entries');
     await saveEntry(journey.id, words('Four'));
     await relaunch();
@@ -113,6 +106,33 @@ describe('D1: three entries, and one of them is badly read once', () => {
       'Four',
     ]);
     expect(problems()).toBe('');
+  });
+});
+
+describe('a page of photos that is badly read while a photo is added', () => {
+  async function addPhotoWhile(arm) {
+    const state = await livedIn();
+    await install({ ...state, now: state.now - 86_400_000 });
+    const found = await targets();
+    const key = photosDoc(found.id, '2026-05').key;
+    await relaunch(() => arm(key));
+    const add = () => ACTIONS["take today's photo"](found);
+    await add()
+      .catch(add)
+      .catch(() => {});
+    await relaunch();
+    return (await read('photos')).filter((photo) => photo.journeyId === found.id);
+  }
+
+  test('is not taken for missing on a retry, as iOS reports it', async () => {
+    expect(await addPhotoWhile(failReadOnce)).toMatchObject([{ date: '2026-05-30' }]);
+  });
+
+  test('is not taken for damaged when only the read was cut off', async () => {
+    expect(await addPhotoWhile(cutOffReadOnce)).toMatchObject([
+      { date: '2026-05-30' },
+      { date: '2026-05-31' },
+    ]);
   });
 });
 

@@ -60,6 +60,14 @@ export function failReadOnce(key) {
   };
 }
 
+export function cutOffReadOnce(key) {
+  storage.onRead = (read, value) => {
+    if (read !== key) return value;
+    storage.onRead = (_, whole) => whole;
+    return value.slice(0, 20);
+  };
+}
+
 const DOCS = {
   settings: () => docs.settingsDoc,
   journeys: docs.journeyDoc,
