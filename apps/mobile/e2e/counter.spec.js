@@ -23,7 +23,7 @@ test('check 2: a back-dated start brings its levels, without a celebration', asy
   expect(await app.unlockedLevels()).toEqual([1, 3, 7]);
   await app.press(/^The Clarity/);
   await expect(app.text('7 days · Unlocked Jun 16, 2026')).toBeVisible();
-  await expect(app.text('14 days · Locked until Jun 23, 2026')).toBeVisible();
+  await expect(app.text('14 days · Yours on Jun 23, 2026')).toBeVisible();
 });
 
 test('check 12: a reset clears the count and the levels, and keeps the journal', async ({
@@ -110,10 +110,13 @@ test('C8: each attempt celebrates a level once, and a wrong clock uses none up',
   const celebrates = async (day, level) => {
     await app.relaunch(NOW + day * DAY);
     await expect(app.role('dialog', `New level: ${level}`)).toBeVisible();
+    // It is used up by being answered, not by being shown.
+    await app.relaunch();
     await app.confirm('Continue');
   };
   await app.openJourney();
   await celebrates(7.1, 'The Silence');
+  await app.relaunch();
   await reset(app);
   await celebrates(14.2, 'The Silence');
   await celebrates(380, 'Unbreakable');

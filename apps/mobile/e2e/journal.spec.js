@@ -59,3 +59,17 @@ test('a browser never dictates, since it would use a server', async ({ app, cont
   await app.press('Journal', 'New entry', 'Dictate');
   await expect(app.text("Voice input isn't available")).toBeVisible();
 });
+
+test('clearing an old entry does not erase it, and a long title does not stop the text saving', async ({
+  app,
+}) => {
+  await app.openJourney({}, (seed, journey) => seed.entry(journey, { body: 'Precious' }));
+  await app.press('Journal', /Precious/);
+  await app.field('Entry').fill('');
+  await app.press('Back');
+  await app.confirm('Leave');
+  await app.press(/Precious/);
+  await app.field('Title').fill('t'.repeat(121));
+  await app.field('Entry').fill('Precious, and more');
+  await expect.poll(() => bodies(app)).toEqual(['Precious, and more']);
+});

@@ -96,3 +96,23 @@ test('a 21st journey is refused with the reason', async ({ app }) => {
   await app.press('New journey');
   await expect(app.role('alert')).toContainText('up to 20 journeys');
 });
+
+test('archiving keeps edits, and a long unbroken label leaves the header whole', async ({
+  app,
+}) => {
+  await app.openJourney();
+  await app.press('Edit journey');
+  await app.field('Label').fill('W'.repeat(40));
+  await app.press('Archive', /^W{40}/);
+  await expect(app.button('Edit journey')).toBeInViewport({ ratio: 1 });
+});
+
+test("the browser's back never returns to onboarding", async ({ app, page }) => {
+  await page.goto('/');
+  await app.press('Next', 'Next', 'Start a journey');
+  await app.field('Label').fill('Sam');
+  await app.press('Save');
+  await expect(app.id('counter')).toBeVisible();
+  await page.goBack();
+  await expect(app.button(/^Sam/)).toBeVisible();
+});

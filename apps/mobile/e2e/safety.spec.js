@@ -125,3 +125,39 @@ test('it keeps working when the connection drops', async ({ app, page, context }
   await app.press('Save');
   await expect(app.text('Card downloaded')).toBeVisible();
 });
+
+test('the second half of a double tap never lands on what the first half opened', async ({
+  app,
+  page,
+}) => {
+  await app.openJourney();
+  async function doubleTapOnto(name, next) {
+    await app.press(name);
+    await next.hover();
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+  }
+  await doubleTapOnto('I feel the urge', app.button('Next'));
+  await expect(app.text('Step 1 of 4')).toBeVisible();
+  await app.press('Back');
+  await app.confirm('Leave');
+  await app.press('Edit journey');
+  await doubleTapOnto('Delete', app.role('dialog').getByRole('button', { name: 'Delete' }));
+  await app.confirm('Cancel');
+  expect(await app.records('journeys')).toHaveLength(1);
+});
+
+test("the browser's back closes a sheet, and its note is kept until Cancel", async ({
+  app,
+  page,
+}) => {
+  await app.openJourney();
+  await app.press('Back', /^Sam/, 'Reset start');
+  await app.field('Note').fill('Half a thought');
+  await page.evaluate(() => history.back());
+  await app.press('Reset start');
+  await expect(app.field('Note')).toHaveValue('Half a thought');
+  await app.confirm('Cancel');
+  await app.press('Reset start');
+  await expect(app.field('Note')).toHaveValue('');
+});

@@ -17,7 +17,7 @@ const WORDS: Record<Level['days'], LevelWords> = {
     captions: ['Today I begin.', 'One hour at a time.', 'Starting is the brave part.'],
   },
   1: {
-    meaning: 'One whole day, morning to morning.',
+    meaning: 'One whole day, all the way round the clock.',
     greeting: 'A whole day. That was the steepest part of the hill, and you climbed it.',
     captions: ['The hardest step is behind me.', 'One day, all mine.', 'Small start. Real start.'],
   },
@@ -36,7 +36,7 @@ const WORDS: Record<Level['days'], LevelWords> = {
     ],
   },
   14: {
-    meaning: 'The fog thins and things look as they were.',
+    meaning: 'The fog thins and you see things as they really are.',
     greeting: 'Two weeks. Be gentle with yourself as things come into focus.',
     captions: ['Seeing things as they are.', 'The fog is lifting.', 'Clearer every morning.'],
   },

@@ -12,18 +12,18 @@ interface ButtonProps {
   kind?: 'main' | 'soft' | 'plain' | 'danger';
   icon?: IconName;
   disabled?: boolean;
+  repeatable?: boolean;
   busy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function Button({
   label,
-  onPress,
   kind = 'main',
   icon,
-  disabled,
   busy,
   style,
+  ...tap
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const [fill, ink] = {
@@ -36,9 +36,8 @@ export function Button({
     <Tap
       label={label}
       aria-busy={busy}
-      disabled={disabled}
-      onPress={onPress}
-      style={[styles.button, { backgroundColor: fill }, disabled && styles.disabled, style]}
+      {...tap}
+      style={[styles.button, { backgroundColor: fill }, tap.disabled && styles.disabled, style]}
     >
       {kind === 'main' && <ActionFill />}
       {busy ? (
@@ -58,6 +57,7 @@ interface IconButtonProps {
   icon: IconName;
   onPress(): void;
   disabled?: boolean;
+  repeatable?: boolean;
 }
 
 export function IconButton({ icon, ...props }: IconButtonProps): ReactElement {

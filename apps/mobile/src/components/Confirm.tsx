@@ -12,6 +12,8 @@ interface ConfirmProps extends SheetProps {
   cancelLabel?: string;
   danger?: boolean;
   disabled?: boolean;
+  /** For the button alone, and not for a stray tap beside the sheet. */
+  onCancel?(): void;
   /** The sheet closes afterwards, unless this gives false. */
   onConfirm(): Promise<boolean | void> | boolean | void;
 }
@@ -23,6 +25,7 @@ export function Confirm({
   danger,
   disabled,
   onConfirm,
+  onCancel,
   children,
   ...sheet
 }: ConfirmProps): ReactElement {
@@ -41,7 +44,14 @@ export function Confirm({
           busy={busy}
           onPress={confirm}
         />
-        <Button label={cancelLabel} kind="plain" onPress={sheet.onClose} />
+        <Button
+          label={cancelLabel}
+          kind="plain"
+          onPress={() => {
+            onCancel?.();
+            sheet.onClose();
+          }}
+        />
       </View>
     </Sheet>
   );

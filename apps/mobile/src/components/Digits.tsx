@@ -23,7 +23,7 @@ export function Digits({ elapsed, width }: DigitsProps): ReactElement {
   const textScale = useTextScale();
   const { days, hours, minutes, seconds } = elapsed;
   const daysSize = Math.min(width * 0.44, width / (String(days).length * DIGIT_EM + UNIT_EM));
-  const timeSize = width * 0.105 * Math.min(Math.max(textScale, 1), 1.12);
+  const timeSize = width * 0.112 * Math.min(Math.max(textScale, 1), 1.1);
   const slot = (value: number, unit: string, ems: number) => (
     <Text
       allowFontScaling={false}
@@ -52,7 +52,7 @@ export function Digits({ elapsed, width }: DigitsProps): ReactElement {
         <Text style={{ color: muted, fontSize: daysSize * UNIT_EM, letterSpacing: 0 }}>d</Text>
       </Text>
       {gap}
-      <View style={[styles.time, { marginRight: timeSize * 0.3 }]}>
+      <View style={styles.time}>
         {slot(hours, 'h', 2.2)}
         {gap}
         {slot(minutes, 'm', 2.6)}
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   counter: { alignItems: 'center' },
   days: { ...tabularDigits, fontFamily: fontFamilies.bold },
   time: { flexDirection: 'row' },
-  slot: { ...tabularDigits, fontFamily: fontFamilies.semibold, textAlign: 'right' },
+  slot: { ...tabularDigits, fontFamily: fontFamilies.semibold, textAlign: 'center' },
   // Takes no room, and keeps the units apart when the counter is read or copied as text.
   gap: { position: 'absolute', fontSize: 1 },
 });

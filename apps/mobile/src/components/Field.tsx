@@ -11,20 +11,24 @@ const BODY = typeOf('body');
 interface LabelledProps {
   label: string;
   aside?: string;
+  accessory?: ReactNode;
   children: ReactNode;
   grow?: boolean;
 }
 
-export function Labelled({ label, aside, children, grow }: LabelledProps): ReactElement {
+export function Labelled({ label, aside, accessory, children, grow }: LabelledProps): ReactElement {
   return (
     <View style={[styles.labelled, grow && styles.grow]}>
       <View style={styles.caption}>
-        <AppText variant="label">{label}</AppText>
+        <AppText variant="label" style={styles.grow}>
+          {label}
+        </AppText>
         {aside !== undefined && (
           <AppText variant="note" tone="muted">
             {aside}
           </AppText>
         )}
+        {accessory}
       </View>
       {children}
     </View>
@@ -54,6 +58,8 @@ export interface FieldProps extends TextInputProps {
   /** Text past it stays on screen, with an error that says by how much. */
   limit?: number;
   error?: string;
+  /** A control beside the label, where the keyboard can't hide it. */
+  accessory?: ReactNode;
   /** Takes the rest of the screen, and scrolls inside itself so the keyboard never hides the caret. */
   fill?: boolean;
   ref?: Ref<TextInput>;
@@ -64,6 +70,7 @@ export function Field({
   optional,
   limit = Infinity,
   error,
+  accessory,
   fill,
   ...input
 }: FieldProps): ReactElement {
@@ -80,7 +87,12 @@ export function Field({
   };
   const multiline = fill || input.multiline;
   return (
-    <Labelled label={label} aside={count || (optional ? 'Optional' : undefined)} grow={fill}>
+    <Labelled
+      label={label}
+      aside={count || (optional ? 'Optional' : undefined)}
+      accessory={accessory}
+      grow={fill}
+    >
       <View style={fill && [styles.grow, { minHeight: 120 * textScale }]}>
         <TextInput
           aria-label={label}
@@ -107,7 +119,7 @@ export function Field({
 const styles = StyleSheet.create({
   labelled: { gap: space.sm },
   grow: { flexGrow: 1 },
-  caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   input: {
     fontFamily: BODY.style.fontFamily,
     fontSize: BODY.style.fontSize,

@@ -32,6 +32,7 @@ export function MonthGrid({
       <View style={styles.head}>
         <IconButton
           label="Previous month"
+          repeatable
           icon="chevron-back"
           disabled={firstMonth !== undefined && month <= firstMonth}
           onPress={() => onMonth(shiftMonth(month, -1))}
@@ -41,6 +42,7 @@ export function MonthGrid({
         </AppText>
         <IconButton
           label="Next month"
+          repeatable
           icon="chevron-forward"
           disabled={lastMonth !== undefined && month >= lastMonth}
           onPress={() => onMonth(shiftMonth(month, 1))}

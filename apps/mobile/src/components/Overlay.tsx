@@ -1,8 +1,9 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { coveredProps, useDialogKeys } from '@/services/access';
+import { useBrowserBack } from '@/services/browserBack';
 
 const useOpenOverlays = create(() => 0);
 
@@ -27,18 +28,26 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   const dialog = useRef<View>(null);
   const covering = useIsFocused() && !leaving;
+  const navigation = useNavigation();
   useDialogKeys(dialog, onDismiss);
+  useBrowserBack(covering, onDismiss);
 
   useEffect(() => {
     if (!covering) return;
     useOpenOverlays.setState((count) => count + 1);
-    return () => useOpenOverlays.setState((count) => count - 1);
-  }, [covering]);
+    // iOS's swipe would leave the screen under the dialog, and lose what was typed in it.
+    navigation.setOptions({ gestureEnabled: false });
+    return () => {
+      useOpenOverlays.setState((count) => count - 1);
+      navigation.setOptions({ gestureEnabled: true });
+    };
+  }, [covering, navigation]);
 
   return (
     <View style={styles.overlay}>
       <View
         ref={dialog}
+        collapsable={false}
         role="dialog"
         aria-label={label}
         aria-modal={!leaving}

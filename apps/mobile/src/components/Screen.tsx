@@ -57,6 +57,8 @@ export function Screen({
     <View
       role={overlay ? undefined : 'main'}
       {...coveredProps(covered)}
+      // A flattened view would be rebuilt natively each time a sheet covers it.
+      collapsable={false}
       style={[styles.fill, { backgroundColor: canvas }]}
     >
       <LinearGradient colors={[wash, canvas]} style={styles.wash} />

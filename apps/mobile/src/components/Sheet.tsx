@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isSecondTap } from '@/services/doubleTap';
 import { motion, radius, size, space, useColors } from '@/theme';
 import { AppText } from './AppText';
 import { Overlay } from './Overlay';
@@ -47,11 +48,15 @@ function SlidingPanel({ open, title, onClose, children }: SheetProps) {
 
   return (
     <Overlay label={title} onDismiss={onClose} leaving={!open}>
-      <Animated.View
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, dim]}
-      />
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, dim]}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={(event) => isSecondTap(event) || onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View style={[styles.column, { marginTop: insets.top + space.lg }]}>
           <BottomSheet
@@ -73,8 +78,14 @@ function SlidingPanel({ open, title, onClose, children }: SheetProps) {
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View
-                style={[styles.content, { paddingBottom: Math.max(insets.bottom, space.lg) }]}
-                pointerEvents={open ? 'auto' : 'none'}
+                collapsable={false}
+                style={[
+                  styles.content,
+                  {
+                    paddingBottom: Math.max(insets.bottom, space.lg),
+                    pointerEvents: open ? 'auto' : 'none',
+                  },
+                ]}
               >
                 <AppText heading={1} variant="section">
                   {title}

@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useBrowserBack } from '@/services/browserBack';
 import { Confirm } from './Confirm';
+import { useIsCovered } from './Overlay';
 
 interface LeaveGuardOptions {
   active: boolean;
@@ -31,11 +31,11 @@ export function useLeaveGuard({
   const released = useRef(false);
   const [exit, setExit] = useState<() => void>();
 
-  useBrowserBack(useIsFocused() && active, navigation.goBack);
+  const covered = useIsCovered();
+  useBrowserBack(useIsFocused() && active && !covered, navigation.goBack);
   usePreventRemove(active, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (released.current) return leave();
-    Keyboard.dismiss();
     void Promise.resolve(save?.()).then((done) => (done ? leave() : setExit(() => leave)));
   });
 

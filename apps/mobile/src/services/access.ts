@@ -1,5 +1,5 @@
-import { type RefObject, useEffect } from 'react';
-import { AccessibilityInfo, BackHandler, type View, type ViewProps } from 'react-native';
+import { type RefObject, useEffect, useLayoutEffect } from 'react';
+import { AccessibilityInfo, BackHandler, Keyboard, type View, type ViewProps } from 'react-native';
 
 export function announce(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
@@ -18,8 +18,9 @@ export function coveredProps(covered: boolean): ViewProps {
 /** Phones operate every control from a keyboard by themselves. */
 export const spaceKeyProps: (onPress: () => void) => ViewProps = () => ({});
 
-/** Closes a dialog on Android's back button. */
+/** Puts away a keyboard that would hide a new dialog, and closes it on Android's back button. */
 export function useDialogKeys(_dialog: RefObject<View | null>, onDismiss: () => void): void {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismiss();

@@ -82,3 +82,16 @@ test('check 12: a reset returns the counter to zero', async () => {
   expect(counter()).toHaveTextContent('0d 0h 0m 0s');
   expect(screen.getByTestId('level')).toHaveTextContent('Day 0');
 });
+
+test('a quick second tap in the same place does not confirm a reset', async () => {
+  await launchJourney({ days: 15 });
+  async function tap(name, timestamp) {
+    fireEvent.press(button(name), { nativeEvent: { timestamp, pageX: 200, pageY: 700 } });
+    await wait();
+  }
+  await tap('Reset start', 1000);
+  await tap('Reset', 1250);
+  expect(counter()).toHaveTextContent(/^15d/);
+  await tap('Reset', 2500);
+  expect(counter()).toHaveTextContent(/^0d/);
+});

@@ -71,17 +71,11 @@ export function RingArt({ look, size, fill, knobTurn }: RingArtProps): ReactElem
             <BlurMask blur={8} style="normal" />
           </Path>
         )}
+        <Circle cx={CENTRE} cy={CENTRE - RADIUS} r={STROKE / 2} />
         <Path {...arc} />
       </Group>
       {knobTurn && (
         <Group origin={MIDDLE} transform={knobTurn}>
-          <Circle
-            cx={CENTRE}
-            cy={CENTRE - RADIUS}
-            r={STROKE / 2}
-            color={look.gradient[0]}
-            opacity={0.35}
-          />
           <Circle cx={CENTRE} cy={CENTRE - RADIUS} r={look.knob ? 5.5 : 3.5} color={WHITE} />
         </Group>
       )}

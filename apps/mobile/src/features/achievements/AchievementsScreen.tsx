@@ -88,8 +88,7 @@ function Step({ achievement: { milestone, at, unlocked }, current }: StepProps) 
           {wordsFor(milestone).meaning}
         </AppText>
         <AppText variant="caption" color={unlocked ? solid : colors.muted}>
-          {counted(milestone.days, 'day')} · {unlocked ? 'Unlocked' : 'Locked until'}{' '}
-          {format.date(at)}
+          {counted(milestone.days, 'day')} · {unlocked ? 'Unlocked' : 'Yours on'} {format.date(at)}
         </AppText>
       </View>
     </View>

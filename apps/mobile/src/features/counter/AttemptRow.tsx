@@ -31,7 +31,7 @@ export function AttemptRow({
   return (
     <Card style={styles.card}>
       <View style={styles.head}>
-        <AppText variant="strong">{reset ? `Attempt ${number}` : 'Current run'}</AppText>
+        <AppText variant="strong">{reset ? `Run ${number}` : 'Current run'}</AppText>
         <AppText variant="strong">{roughDuration(length)}</AppText>
       </View>
       <View style={[styles.track, { backgroundColor: sunken }]}>

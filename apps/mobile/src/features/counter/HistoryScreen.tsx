@@ -34,7 +34,7 @@ export function HistoryScreen({ journey }: JourneyProps): ReactElement {
       <Stats
         items={[
           {
-            label: 'Longest run, days',
+            label: 'Days in longest run',
             value: withCommas(wholeDays(longest)),
             testID: 'longest-run',
           },
@@ -43,7 +43,11 @@ export function HistoryScreen({ journey }: JourneyProps): ReactElement {
             value: withCommas(wholeDays(totalOf(attempts))),
             testID: 'total-days',
           },
-          { label: 'Resets', value: withCommas(journey.resets.length), testID: 'reset-count' },
+          {
+            label: journey.resets.length === 1 ? 'Reset' : 'Resets',
+            value: withCommas(journey.resets.length),
+            testID: 'reset-count',
+          },
         ]}
       />
       <AppText variant="note" tone="muted" centered>

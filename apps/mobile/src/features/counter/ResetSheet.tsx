@@ -29,6 +29,7 @@ export function ResetSheet({ journeyId, open, onClose }: ResetSheetProps): React
       confirmLabel="Reset"
       disabled={Boolean(overLimit(note, LIMITS.resetNote))}
       onConfirm={reset}
+      onCancel={() => setNote('')}
       onClose={onClose}
     >
       <Field

@@ -18,16 +18,17 @@ export function useCelebration(
   days: number,
   busy: boolean,
 ): [level: Level | undefined, dismiss: () => void] {
-  const [shown, setShown] = useState<Level>();
   const free = useIsFocused() && !busy;
   const due = levelToCelebrate(journey, days);
   useLevelMark(journey, days);
 
-  useEffect(() => {
-    if (!due || !free) return;
-    setShown(due);
-    quietly(markLevel(journey.id));
-  }, [due, free, journey.id]);
+  // Kept here as well, so that the celebration closes even if the mark can't be stored.
+  const occasion = `${journey.startAt} ${due?.days}`;
+  const [dismissed, setDismissed] = useState<string>();
 
-  return [shown === levelAt(days) ? shown : undefined, () => setShown(undefined)];
+  function dismiss() {
+    setDismissed(occasion);
+    quietly(markLevel(journey.id));
+  }
+  return [free && dismissed !== occasion ? due : undefined, dismiss];
 }

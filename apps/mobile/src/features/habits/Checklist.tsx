@@ -1,12 +1,12 @@
 import {
   applyTick,
   checklistOf,
+  counted,
   dayOn,
   type DayStatus,
   shiftDate,
   statusOf,
   streakAtStake,
-  withCommas,
 } from '@nocontact/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
@@ -92,31 +92,15 @@ function DayCard({ journey, state }: JourneyProps & { state: HabitState }) {
           style={[styles.prompt, { backgroundColor: colors.warmSoft }]}
         >
           <AppText variant="note" tone="warm">
-            Forgot to tick? Finish yesterday to keep your {withCommas(atStake)}-day streak.
+            Forgot to tick? Finish yesterday to keep your streak of {counted(atStake, 'day')}.
           </AppText>
         </Tap>
       )}
-      <View>
-        {checklistOf(ledger.book, day).map(({ habit, done }, index) => (
-          <CheckRow
-            key={habit?.id ?? index}
-            habitId={habit?.id}
-            title={habit?.title}
-            done={done}
-            hue={hue}
-            onTick={tick}
-          />
-        ))}
-        {empty && <AppText tone="muted">{empty}</AppText>}
-        {!yesterday && streaks && <Starters journeyId={journey.id} habits={habits} />}
-      </View>
-      <View style={[styles.line, styles.foot, { borderColor: colors.line }]}>
+      <View style={[styles.line, styles.tallyLine, { borderColor: colors.line }]}>
         <View style={styles.tally}>
-          {status.required > 0 && (
-            <AppText variant="label" tone="muted">
-              {status.done} of {status.required}
-            </AppText>
-          )}
+          <AppText variant="label" tone="muted">
+            {status.required > 0 ? `${status.done} of ${status.required}` : 'Nothing on the list'}
+          </AppText>
           {status.result === 'complete' && (
             <AppText variant="label" color={solid}>
               {DAY_CLOSED}
@@ -134,12 +118,26 @@ function DayCard({ journey, state }: JourneyProps & { state: HabitState }) {
           <Icon name="chevron-forward" size={15} color={solid} />
         </Tap>
       </View>
+      <View>
+        {checklistOf(ledger.book, day).map(({ habit, done }, index) => (
+          <CheckRow
+            key={habit?.id ?? index}
+            habitId={habit?.id}
+            title={habit?.title}
+            done={done}
+            hue={hue}
+            onTick={tick}
+          />
+        ))}
+        {empty && <AppText tone="muted">{empty}</AppText>}
+        {!yesterday && streaks && <Starters journeyId={journey.id} habits={habits} />}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.xs },
+  card: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -148,7 +146,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   prompt: { marginTop: space.xs, padding: space.md, borderRadius: radius.tile },
-  foot: { borderTopWidth: 1, paddingTop: 2 },
+  tallyLine: { borderTopWidth: 1, marginTop: space.xs, marginBottom: -space.sm },
   tally: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   link: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

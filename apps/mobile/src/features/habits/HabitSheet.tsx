@@ -41,6 +41,7 @@ export function HabitSheet({ journeyId, habit, open, onClose }: HabitSheetProps)
         submit();
         return false;
       }}
+      onCancel={() => form.reset()}
       onClose={onClose}
     >
       <form.Field name="title" validators={{ onChange: habitTitleSchema }}>

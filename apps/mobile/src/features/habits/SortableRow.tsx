@@ -108,6 +108,7 @@ export function SortableRow(props: SortableRowProps): ReactElement {
               label={label}
               icon={icon}
               kind="soft"
+              repeatable
               onPress={() => moveTo(index + by)}
               style={styles.move}
             />

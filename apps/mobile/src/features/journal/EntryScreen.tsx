@@ -8,6 +8,7 @@ import {
 import { useForm, useStore } from '@tanstack/react-form';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/Button';
 import { optionsOf, Segmented } from '@/components/Choices';
 import { Confirm } from '@/components/Confirm';
@@ -19,7 +20,7 @@ import { Screen } from '@/components/Screen';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
 import { useEntry } from '@/store/entries';
 import { PROMPTS, TYPE_NAMES } from './entryTypes';
-import { useAutosave } from './useAutosave';
+import { useAutosave, wasEmptied } from './useAutosave';
 import { useWriting, WritingField } from './WritingField';
 
 const NEW = 'new';
@@ -34,6 +35,13 @@ export function EntryScreen({ journey }: JourneyProps): ReactElement {
   if (entryId === NEW || opened) return <Editor journey={journey} opened={opened} />;
   if (found !== null) return <Screen />;
   return <NotFound thing="entry" parent={paths.journal(journey.id)} parentName="your journal" />;
+}
+
+function whyHeldBack(draft: EntryDraft, opened?: Entry): string | undefined {
+  if (wasEmptied(draft, opened))
+    return 'An emptied entry keeps its last text. To remove it, use Delete.';
+  if (entryDraftSchema.safeParse(draft).success) return undefined;
+  return "Text over the limit isn't saved until you shorten it.";
 }
 
 function Editor({ journey, opened }: JourneyProps & { opened?: Entry }) {
@@ -64,11 +72,11 @@ function Editor({ journey, opened }: JourneyProps & { opened?: Entry }) {
     latestDraft: () => form.state.values,
     onStored: (entry) => navigation.setParams({ entryId: entry?.id ?? NEW }),
   });
+  const heldBack = whyHeldBack(draft, opened);
   const guard = useLeaveGuard({
     active: autosave.unsaved || writing.dictation.state === 'listening',
-    message: entryDraftSchema.safeParse(draft).success
-      ? "Your latest changes couldn't be saved. Stay to try again, or to copy them."
-      : "This entry is over its limit, so your latest changes aren't saved. Stay to shorten it.",
+    message:
+      heldBack ?? "Your latest changes couldn't be saved. Stay to try again, or to copy them.",
     save() {
       writing.dictation.finish();
       return autosave.save();
@@ -113,6 +121,11 @@ function Editor({ journey, opened }: JourneyProps & { opened?: Entry }) {
           writing={writing}
           onChangeText={(body) => form.setFieldValue('body', body)}
         />
+        {heldBack && (
+          <AppText variant="note" tone="warm">
+            {heldBack}
+          </AppText>
+        )}
       </JourneyScreen>
       <Confirm
         open={deleting}

@@ -50,41 +50,32 @@ export function WritingField({ writing, ...field }: WritingFieldProps): ReactEle
   const colors = useColors();
   const { state, heard, toggle } = writing.dictation;
   const listening = state === 'listening';
+  const mic = (
+    <Tap
+      label={listening ? 'Stop dictation' : 'Dictate'}
+      onPress={toggle}
+      style={[styles.mic, { backgroundColor: listening ? colors.dangerSoft : colors.tintSoft }]}
+    >
+      <Icon
+        name={listening ? 'stop' : 'mic-outline'}
+        color={listening ? colors.danger : colors.tint}
+      />
+    </Tap>
+  );
   return (
     <View style={styles.writing}>
       <Field
         {...field}
         fill
         limit={LIMITS.entryBody}
+        accessory={state !== 'denied' && mic}
         onSelectionChange={writing.onSelectionChange}
       />
-      {state === 'denied' ? (
-        <PermissionNote message="Dictation is off in Settings" />
-      ) : (
-        <View style={styles.row}>
-          <AppText
-            variant="note"
-            tone="muted"
-            numberOfLines={2}
-            ellipsizeMode="head"
-            style={styles.heard}
-          >
-            {listening && (heard || 'Listening…')}
-          </AppText>
-          <Tap
-            label={listening ? 'Stop dictation' : 'Dictate'}
-            onPress={toggle}
-            style={[
-              styles.mic,
-              { backgroundColor: listening ? colors.dangerSoft : colors.tintSoft },
-            ]}
-          >
-            <Icon
-              name={listening ? 'stop' : 'mic-outline'}
-              color={listening ? colors.danger : colors.tint}
-            />
-          </Tap>
-        </View>
+      {state === 'denied' && <PermissionNote message="Dictation is off in Settings" />}
+      {listening && (
+        <AppText variant="note" tone="muted">
+          {heard || 'Listening…'}
+        </AppText>
       )}
     </View>
   );
@@ -92,7 +83,5 @@ export function WritingField({ writing, ...field }: WritingFieldProps): ReactEle
 
 const styles = StyleSheet.create({
   writing: { flexGrow: 1, gap: space.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  heard: { flex: 1 },
-  mic: { width: 48, height: 48, alignItems: 'center', borderRadius: radius.pill },
+  mic: { alignItems: 'center', borderRadius: radius.pill },
 });

@@ -18,7 +18,7 @@ interface AutosaveOptions {
 interface Autosave {
   stored?: Entry;
   unsaved: boolean;
-  /** Gives false if the text is over a limit or the write failed. */
+  /** Gives false if a field was held back or the write failed. */
   save(): Promise<boolean>;
   remove(): Promise<boolean>;
 }
@@ -29,6 +29,22 @@ function isStoredAs(draft: EntryDraft, entry: Entry | undefined): boolean {
   if (!entry) return isBlank(draft);
   const { type, title = '', body } = entry;
   return draft.type === type && draft.title.trim() === title && draft.body === body;
+}
+
+/** Clearing an old entry by accident must not erase it. */
+export function wasEmptied({ body }: EntryDraft, opened?: Entry): boolean {
+  return Boolean(opened?.body.trim()) && !body.trim();
+}
+
+/** A field that is held back keeps its stored text, and doesn't stop the others from saving. */
+function storable(draft: EntryDraft, opened?: Entry, stored?: Entry): EntryDraft {
+  const titleFits = entryDraftSchema.shape.title.safeParse(draft.title).success;
+  const bodyFits = entryDraftSchema.shape.body.safeParse(draft.body).success;
+  return {
+    ...draft,
+    title: titleFits ? draft.title : (stored?.title ?? ''),
+    body: bodyFits && !wasEmptied(draft, opened) ? draft.body : (stored?.body ?? ''),
+  };
 }
 
 /** Saves while the user types and when the app is hidden, since a killed app never leaves. */
@@ -82,9 +98,10 @@ function createSaver(
     clearTimeout(timer);
     timer = undefined;
     return inLine(async () => {
-      const draft = latestDraft();
-      if (removed || isStoredAs(draft, stored)) return true;
-      return entryDraftSchema.safeParse(draft).success && saved(store(draft));
+      if (removed) return true;
+      const draft = storable(latestDraft(), opened, stored);
+      if (!isStoredAs(draft, stored) && !(await saved(store(draft)))) return false;
+      return isStoredAs(latestDraft(), stored);
     });
   }
 

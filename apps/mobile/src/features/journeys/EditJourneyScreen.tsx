@@ -4,7 +4,6 @@ import { Confirm } from '@/components/Confirm';
 import type { JourneyProps } from '@/components/JourneyScreen';
 import { goBack, paths } from '@/components/navigation';
 import { Row, RowGroup } from '@/components/Rows';
-import { useAction } from '@/components/useAction';
 import { deleteJourney } from '@/store/erase';
 import { setArchived, updateJourney } from '@/store/journeys';
 import { saved } from '@/store/toast';
@@ -14,12 +13,6 @@ export function EditJourneyScreen({ journey }: JourneyProps): ReactElement {
   const { id, archived } = journey;
   const [confirming, setConfirming] = useState(false);
   const [deleting, setDeleting] = useState(false);
-
-  const [toggleArchived] = useAction(async () => {
-    if (!(await saved(setArchived(id, !archived)))) return;
-    if (archived) goBack(paths.home(id));
-    else router.dismissTo(paths.journeys);
-  });
 
   // Runs once the form has let go. Leaving first spares the user a "not found" screen.
   useEffect(() => {
@@ -33,19 +26,23 @@ export function EditJourneyScreen({ journey }: JourneyProps): ReactElement {
       <JourneyForm
         journey={journey}
         abandoned={deleting}
-        save={async (draft) => {
+        save={async (draft, intent) => {
           await updateJourney(id, draft);
-          return () => goBack(paths.home(id));
+          if (intent === 'toggleArchive') await setArchived(id, !archived);
+          const putAway = intent === 'toggleArchive' && !archived;
+          return () => (putAway ? router.dismissTo(paths.journeys) : goBack(paths.home(id)));
         }}
       >
-        <RowGroup note="An archived journey keeps everything and goes quiet. Deleting is for good.">
-          <Row
-            icon="archive-outline"
-            title={archived ? 'Restore' : 'Archive'}
-            onPress={toggleArchived}
-          />
-          <Row danger icon="trash-outline" title="Delete" onPress={() => setConfirming(true)} />
-        </RowGroup>
+        {(submit) => (
+          <RowGroup note="An archived journey keeps everything and goes quiet. Deleting is for good.">
+            <Row
+              icon="archive-outline"
+              title={archived ? 'Restore' : 'Archive'}
+              onPress={() => submit('toggleArchive')}
+            />
+            <Row danger icon="trash-outline" title="Delete" onPress={() => setConfirming(true)} />
+          </RowGroup>
+        )}
       </JourneyForm>
       <Confirm
         open={confirming}

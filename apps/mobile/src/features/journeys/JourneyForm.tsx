@@ -1,6 +1,7 @@
 import { type Journey, type JourneyDraft, journeyDraftSchema, LIMITS } from '@nocontact/domain';
 import { useForm, useStore } from '@tanstack/react-form';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { optionsOf, Segmented, Swatches } from '@/components/Choices';
 import { Field, Labelled } from '@/components/Field';
@@ -17,13 +18,16 @@ import { accentHue, ACCENTS } from '@/theme';
 import { RELATION_NAMES } from './relations';
 import { StartField } from './StartField';
 
+/** Archiving and restoring save the form too, so that no edit is left behind. */
+type Intent = 'save' | 'toggleArchive';
+
 interface JourneyFormProps {
   journey?: Journey;
   /** Stores the draft, and gives the way on from here. */
-  save(draft: JourneyDraft): Promise<() => void>;
+  save(draft: JourneyDraft, intent: Intent): Promise<() => void>;
   /** Set once the journey is being deleted, when edits no longer matter. */
   abandoned?: boolean;
-  children?: ReactNode;
+  children?(submit: (intent: Intent) => void): ReactNode;
 }
 
 const COLOR_OPTIONS = ACCENTS.map(({ name, hue }) => ({
@@ -50,15 +54,16 @@ export function JourneyForm({
     validators: {
       onChange: ({ formApi }) => formApi.parseValuesWithSchema(journeyDraftSchema(clock.now())),
     },
-    onSubmit: ({ value }) =>
+    onSubmitMeta: 'save' as Intent,
+    onSubmit: ({ value, meta }) =>
       saved(
-        save(value).then((moveOn) => {
+        save(value, meta).then((moveOn) => {
           guard.release();
           moveOn();
         }),
       ),
   });
-  const [submit, saving] = useAction(() => form.handleSubmit());
+  const [submit, saving] = useAction((intent: Intent) => form.handleSubmit(intent));
   const color = useStore(form.store, (state) => state.values.color);
   const changed = useStore(form.store, (state) => !state.isDefaultValue);
   const badStart = useStore(form.store, (state) => state.fieldMeta.start?.isValid === false);
@@ -82,8 +87,15 @@ export function JourneyForm({
       <Screen
         header={header}
         hue={accentHue(color)}
-        footer={<Button label="Save" disabled={badStart} busy={saving} onPress={submit} />}
+        footer={
+          <Button label="Save" disabled={badStart} busy={saving} onPress={() => submit('save')} />
+        }
       >
+        {!journey && (
+          <AppText tone="muted">
+            Who are you stepping away from? Their name stays on this device.
+          </AppText>
+        )}
         <form.Field name="label">
           {(field) => (
             <Field
@@ -131,7 +143,7 @@ export function JourneyForm({
             </Labelled>
           )}
         </form.Field>
-        {children}
+        {children?.(submit)}
       </Screen>
       {guard.question}
     </>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { paths } from '@/components/navigation';
+import { askToKeepData } from '@/services/durability';
 import { addJourney } from '@/store/journeys';
 import { JourneyForm } from './JourneyForm';
 
@@ -9,6 +10,7 @@ export function NewJourneyScreen(): ReactElement {
     <JourneyForm
       save={async (draft) => {
         const { id } = await addJourney(draft);
+        askToKeepData();
         return () => router.replace(paths.home(id));
       }}
     />

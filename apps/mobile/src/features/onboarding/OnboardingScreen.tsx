@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,7 +8,7 @@ import { paths } from '@/components/navigation';
 import { Ring } from '@/components/ring/Ring';
 import { Screen } from '@/components/Screen';
 import { useAction } from '@/components/useAction';
-import { updateSettings } from '@/store/settings';
+import { updateSettings, useSettings } from '@/store/settings';
 import { saved } from '@/store/toast';
 import { lookOf, radius, space, tonesOf, useColors } from '@/theme';
 import { PANELS } from './panels';
@@ -16,6 +16,7 @@ import { PANELS } from './panels';
 const LAST = PANELS.length - 1;
 
 export function OnboardingScreen(): ReactElement {
+  const [seenBefore] = useState(useSettings().onboardingDone);
   const [index, setIndex] = useState(0);
   const { height } = useWindowDimensions();
   const { level, fill, title, body } = PANELS[index] ?? PANELS[0];
@@ -34,6 +35,8 @@ export function OnboardingScreen(): ReactElement {
     router.replace(paths.journeys);
     router.push(paths.newJourney);
   });
+
+  if (seenBefore) return <Redirect href={paths.journeys} />;
 
   const footer = (
     <>

@@ -1,4 +1,4 @@
-import { type DateKey, dayOfMonth, monthOf } from '@nocontact/domain';
+import { type DateKey, dayOfMonth, monthOf, shiftDate } from '@nocontact/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,13 +28,18 @@ export function PhotosScreen({ journey }: JourneyProps): ReactElement {
       </AppText>
     );
     const ground = [dayCell, styles.day, date <= today && { backgroundColor: sunken }];
-    if (!photo) {
+    if (!photo && date === today) {
       return (
-        <View style={[ground, date === today && { borderWidth: 2, borderColor: tint }]}>
+        <Tap
+          label={`Add a photo, ${format.day(date)}`}
+          onPress={takeToday}
+          style={[ground, { borderWidth: 2, borderColor: tint }]}
+        >
           {number()}
-        </View>
+        </Tap>
       );
     }
+    if (!photo) return <View style={ground}>{number()}</View>;
     return (
       <Tap
         label={`Photo, ${format.day(date)}`}
@@ -58,7 +63,13 @@ export function PhotosScreen({ journey }: JourneyProps): ReactElement {
       title="Photos"
       footer={<Button label="Take today's photo" icon="camera-outline" onPress={takeToday} />}
     >
-      <MonthGrid month={month} onMonth={setMonth} renderDay={renderDay} />
+      {/* After a flight west, the latest photo can be dated tomorrow. */}
+      <MonthGrid
+        month={month}
+        lastMonth={monthOf(shiftDate(today, 1))}
+        onMonth={setMonth}
+        renderDay={renderDay}
+      />
       <AppText variant="note" tone="muted" centered>
         {photos.length > 0
           ? 'Tap a photo to see it or to give it a caption.'

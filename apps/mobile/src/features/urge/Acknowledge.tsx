@@ -45,6 +45,12 @@ export function Acknowledge({ intensity, trigger, onChange }: AcknowledgeProps):
           ))}
         </View>
       </Labelled>
+      {intensity === STRENGTHS.length && (
+        <AppText variant="note" tone="warm">
+          If you feel unsafe, or like hurting yourself, call your local emergency number or a crisis
+          line now. You don't have to hold this alone.
+        </AppText>
+      )}
       <Field
         label="Trigger"
         optional

@@ -32,7 +32,9 @@ const GUIDE: Record<BreathPhase, { words: string; scale: number }> = {
 const ONE_PHASE = { duration: BREATH_PHASE_SECONDS * 1000, easing: Easing.inOut(Easing.sin) };
 
 /** The clock sets the pace and the circle only follows, so Reduce Motion can't hurry it. */
-export function Breathe({ breath: { phase, secondsLeft, cycle } }: BreatheProps): ReactElement {
+export function Breathe({
+  breath: { phase, secondsLeft, cycle, canSkip },
+}: BreatheProps): ReactElement {
   const { tintSoft } = useColors();
   const { width, height } = useWindowDimensions();
   const side = Math.min(280, width - 80, height * 0.36);
@@ -66,12 +68,16 @@ export function Breathe({ breath: { phase, secondsLeft, cycle } }: BreatheProps)
       <AppText tone="muted" centered>
         Cycle {cycle} of {BREATH_CYCLES}
       </AppText>
+      <AppText variant="note" tone="muted" centered style={styles.hint}>
+        {canSkip ? 'Stay as long as it helps.' : 'You can skip after this cycle.'}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.section },
+  hint: { marginTop: -space.edge },
   outer: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   lungs: {
     ...StyleSheet.absoluteFill,

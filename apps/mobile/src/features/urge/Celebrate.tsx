@@ -15,7 +15,7 @@ export function Celebrate({ journey, resisted, wroteLetter }: CelebrateProps): R
   const label = resisted === 1 ? 'urge resisted' : 'urges resisted';
   return (
     <>
-      <StepIntro title="You stayed" centered>
+      <StepIntro title="You didn't reach out" centered>
         {wroteLetter
           ? 'Your letter is safe in your journal, and your time is still counting.'
           : 'You let it pass, and your time is still counting.'}

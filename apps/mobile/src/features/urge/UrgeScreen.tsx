@@ -1,5 +1,5 @@
 import { breathAt, LIMITS, overLimit } from '@nocontact/domain';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { Button } from '@/components/Button';
 import { type JourneyProps, JourneyScreen } from '@/components/JourneyScreen';
 import { goBack, paths } from '@/components/navigation';
@@ -10,7 +10,6 @@ import { haptics } from '@/services/haptics';
 import { useClock } from '@/services/useClock';
 import { saved } from '@/store/toast';
 import { finishUrge, type UrgeDraft, useUrgeCount } from '@/store/urges';
-import { motion } from '@/theme';
 import { useWriting, WritingField } from '../journal';
 import { Acknowledge } from './Acknowledge';
 import { Breathe } from './Breathe';
@@ -91,7 +90,7 @@ export function UrgeScreen({ journey }: JourneyProps): ReactElement {
         />
       </>
     ),
-    celebrate: <DoneButton onPress={() => goBack(paths.home(journey.id))} />,
+    celebrate: <Button label="Done" onPress={() => goBack(paths.home(journey.id))} />,
   }[step];
 
   return (
@@ -126,14 +125,4 @@ export function UrgeScreen({ journey }: JourneyProps): ReactElement {
       {guard.question}
     </>
   );
-}
-
-/** It takes the place of "Next", and waits so that a double tap can't skip the celebration. */
-function DoneButton({ onPress }: { onPress(): void }) {
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), motion.slow);
-    return () => clearTimeout(timer);
-  }, []);
-  return <Button label="Done" disabled={!armed} onPress={onPress} />;
 }

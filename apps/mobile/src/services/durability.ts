@@ -1,0 +1,2 @@
+/** Phones never evict an app's data. */
+export function askToKeepData(): void {}
