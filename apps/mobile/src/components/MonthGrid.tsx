@@ -2,7 +2,7 @@ import { type DateKey, monthGrid, type MonthKey, recentWeeks, shiftMonth } from 
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { format } from '@/services/locale';
-import { firstWeekday } from '@/services/weekStart';
+import { firstWeekday } from '@/services/calendar';
 import { size, space } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';

@@ -41,8 +41,12 @@ export function Screen({
   const covered = useIsCovered() && !overlay;
   const [floatingHeight, setFloatingHeight] = useState<number>(size.bar + space.xl);
   const scroller = useRef<ScrollView>(null);
+  const lastResetKey = useRef(scrollResetKey);
   useEffect(() => {
-    if (scrollResetKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
+    // Scrolling on mount would force a layout before the first paint.
+    if (lastResetKey.current === scrollResetKey) return;
+    lastResetKey.current = scrollResetKey;
+    scroller.current?.scrollTo({ y: 0, animated: false });
   }, [scrollResetKey]);
 
   const bottomEdge = Math.max(insets.bottom, space.lg);

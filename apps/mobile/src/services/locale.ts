@@ -1,12 +1,14 @@
 import { type DateKey, dateIn, type MonthKey } from '@nocontact/domain';
-import { getCalendars, getLocales } from 'expo-localization';
-import { clock } from './clock';
+import { getLocales } from 'expo-localization';
+import { systemCalendar } from './calendar';
 import { formatter } from './formatters';
 
 const locale = getLocales()[0].languageTag;
 
 function ofInstant(time: number, options: Intl.DateTimeFormatOptions): string {
-  return formatter(locale, { ...options, timeZone: clock.zone() }).format(time);
+  return formatter(locale, { ...options, timeZone: systemCalendar().timeZone ?? undefined }).format(
+    time,
+  );
 }
 
 // A date key belongs to no zone, and the month grids that show it are Gregorian.
@@ -20,7 +22,7 @@ export const format = {
   date: (time: number): string =>
     ofInstant(time, { year: 'numeric', month: 'short', day: 'numeric' }),
   time(time: number): string {
-    const { uses24hourClock } = getCalendars()[0];
+    const { uses24hourClock } = systemCalendar();
     const hourCycle = uses24hourClock === null ? undefined : uses24hourClock ? 'h23' : 'h12';
     return ofInstant(time, { hour: 'numeric', minute: '2-digit', hourCycle });
   },

@@ -2,6 +2,7 @@ import type { DateKey } from '@nocontact/domain';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { dateAt } from './calendar';
 import { clock } from './clock';
 
 /** Each wait is measured from the clock anew, so ticks never drift. */
@@ -40,7 +41,7 @@ export function useClock<T extends string | number>(read: (now: number) => T, or
 }
 
 export function useToday(): DateKey {
-  return useClock(clock.dateAt);
+  return useClock(dateAt);
 }
 
 /** Time since an instant, in whole steps, and zero while the clock stands before it. */

@@ -1,6 +1,6 @@
 import { DAY_MS, wholeDays } from '@nocontact/domain';
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { IconButton } from '@/components/Button';
 import { type JourneyProps, JourneyScreen } from '@/components/JourneyScreen';
 import { LiveCounter } from '@/components/LiveCounter';
@@ -22,6 +22,9 @@ export function HomeScreen({ journey }: JourneyProps): ReactElement {
   const days = wholeDays(useElapsed(journey.startAt, DAY_MS));
   const [resetting, setResetting] = useState(false);
   const [newLevel, dismissLevel] = useCelebration(journey, days, resetting);
+
+  // The counter and the bar paint first; what lies below follows a moment later.
+  const painted = useDeferredValue(true, false);
 
   useEffect(() => quietly(rememberLastOpened(id)), [id]);
 
@@ -52,16 +55,24 @@ export function HomeScreen({ journey }: JourneyProps): ReactElement {
         )}
         <LiveCounter startAt={journey.startAt} />
         <LevelLines journey={journey} days={days} />
-        <Checklist journey={journey} />
-        <RowGroup note="If contact happens, you can start again. Nothing you wrote or built is lost.">
-          <Row
-            icon="ribbon-outline"
-            title="Achievements"
-            onPress={() => router.push(paths.achievements(id))}
-          />
-          <Row icon="time-outline" title="History" onPress={() => router.push(paths.history(id))} />
-          <Row icon="refresh-outline" title="Reset start" onPress={() => setResetting(true)} />
-        </RowGroup>
+        {painted && (
+          <>
+            <Checklist journey={journey} />
+            <RowGroup note="If contact happens, you can start again. Nothing you wrote or built is lost.">
+              <Row
+                icon="ribbon-outline"
+                title="Achievements"
+                onPress={() => router.push(paths.achievements(id))}
+              />
+              <Row
+                icon="time-outline"
+                title="History"
+                onPress={() => router.push(paths.history(id))}
+              />
+              <Row icon="refresh-outline" title="Reset start" onPress={() => setResetting(true)} />
+            </RowGroup>
+          </>
+        )}
       </JourneyScreen>
       <ResetSheet journeyId={id} open={resetting} onClose={() => setResetting(false)} />
       {newLevel && (

@@ -1,7 +1,7 @@
 import { dayOn, monthsBetween, recentWeeks, statusOf } from '@nocontact/domain';
 import { useMemo } from 'react';
 import type { HeatWeeks } from '@/components/HeatMap';
-import { firstWeekday } from '@/services/weekStart';
+import { firstWeekday } from '@/services/calendar';
 import { type HabitState, useHistory } from '@/store/useLedger';
 
 const HEAT_WEEKS = 15;

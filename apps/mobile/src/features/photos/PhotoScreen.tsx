@@ -13,10 +13,10 @@ import { Row, RowGroup } from '@/components/Rows';
 import { Screen } from '@/components/Screen';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
 import { format } from '@/services/locale';
+import { PhotoImage } from '@/services/PhotoImage';
 import { deletePhoto, setCaption, usePhoto } from '@/store/photos';
 import { saved } from '@/store/toast';
 import { radius, useColors } from '@/theme';
-import { PhotoImage } from './PhotoImage';
 
 export function PhotoScreen({ journey }: JourneyProps): ReactElement {
   const { date } = useLocalSearchParams<{ date: string }>();
@@ -57,10 +57,8 @@ function PhotoDetails({ journey, photo }: JourneyProps & { photo: Photo }) {
         <View style={[styles.frame, { backgroundColor: sunken }]}>
           <PhotoImage
             fileName={photo.fileName}
-            accessible
-            accessibilityLabel={photo.caption ?? 'Your photo of the day'}
-            resizeMode="contain"
-            style={StyleSheet.absoluteFill}
+            alt={photo.caption ?? 'Your photo of the day'}
+            fit="contain"
           />
         </View>
         <Field

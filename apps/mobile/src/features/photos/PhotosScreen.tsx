@@ -9,10 +9,10 @@ import { dayCell, MonthGrid } from '@/components/MonthGrid';
 import { paths } from '@/components/navigation';
 import { Tap } from '@/components/Tap';
 import { format } from '@/services/locale';
+import { PhotoImage } from '@/services/PhotoImage';
 import { useToday } from '@/services/useClock';
 import { usePhotos } from '@/store/photos';
 import { NIGHT, radius, useColors, WHITE, withAlpha } from '@/theme';
-import { PhotoImage } from './PhotoImage';
 
 export function PhotosScreen({ journey }: JourneyProps): ReactElement {
   const { sunken, tint } = useColors();
@@ -46,7 +46,7 @@ export function PhotosScreen({ journey }: JourneyProps): ReactElement {
         onPress={() => router.push(paths.photo(journey.id, date))}
         style={ground}
       >
-        <PhotoImage fileName={photo.fileName} style={StyleSheet.absoluteFill} />
+        <PhotoImage fileName={photo.fileName} fit="cover" />
         <View style={styles.badge}>{number(WHITE)}</View>
       </Tap>
     );
