@@ -52,7 +52,7 @@ interface ChipProps {
   onPress(): void;
 }
 
-export function Chip({ label, chosen, onPress }: ChipProps): ReactElement {
+function Chip({ label, chosen, onPress }: ChipProps): ReactElement {
   const { tintSoft, tint, card, line } = useColors();
   const look = { backgroundColor: chosen ? tintSoft : card, borderColor: chosen ? tint : line };
   return (

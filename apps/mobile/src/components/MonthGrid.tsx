@@ -1,6 +1,6 @@
 import { type DateKey, monthGrid, type MonthKey, recentWeeks, shiftMonth } from '@nocontact/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { format } from '@/services/locale';
 import { firstWeekday } from '@/services/calendar';
 import { size, space } from '@/theme';
@@ -78,13 +78,11 @@ const styles = StyleSheet.create({
 });
 
 /** For whatever fills a day's cell. */
-export const dayCell = StyleSheet.create({
-  cell: {
-    flexGrow: 1,
-    minWidth: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 12,
-    overflow: 'hidden',
-  },
-}).cell;
+export const dayCell: ViewStyle = {
+  flexGrow: 1,
+  minWidth: 32,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: 12,
+  overflow: 'hidden',
+};

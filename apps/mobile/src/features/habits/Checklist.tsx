@@ -1,5 +1,4 @@
 import {
-  applyTick,
   checklistOf,
   counted,
   dayOn,
@@ -9,7 +8,7 @@ import {
   streakAtStake,
 } from '@nocontact/domain';
 import { router } from 'expo-router';
-import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -17,17 +16,14 @@ import { Icon } from '@/components/Icon';
 import type { JourneyProps } from '@/components/JourneyScreen';
 import { paths } from '@/components/navigation';
 import { Tap } from '@/components/Tap';
-import { announce } from '@/services/access';
-import { haptics } from '@/services/haptics';
 import { useToday } from '@/services/useClock';
-import { habitActions } from '@/store/habits';
-import { saved } from '@/store/toast';
 import { type HabitState, useHabitState } from '@/store/useLedger';
 import { accentHue, radius, space, tonesOf, useColors } from '@/theme';
 import { CheckRow } from './CheckRow';
 import { DayTabs } from './DayTabs';
 import { Starters } from './Starters';
 import { StreakBadge } from './StreakBadge';
+import { DAY_CLOSED, useTicking } from './useTicking';
 import { WeekStrip } from './WeekStrip';
 
 export function Checklist({ journey }: JourneyProps): ReactElement | null {
@@ -35,29 +31,6 @@ export function Checklist({ journey }: JourneyProps): ReactElement | null {
   // The key turns the list back to today at midnight.
   return state ? <DayCard key={state.today} journey={journey} state={state} /> : null;
 }
-
-function useTicking(state: HabitState, date: string) {
-  const [celebrations, setCelebrations] = useState(0);
-  const latest = useRef(state);
-  latest.current = state;
-
-  const tick = useCallback(
-    (habitId: string, done: boolean) => {
-      const { journeyId, ledger, today } = latest.current;
-      const change = { habitId, date, done };
-      const after = statusOf(dayOn(applyTick(ledger, change, today), date, today));
-      void saved(habitActions.tick(journeyId, change));
-      if (after.result !== 'complete') return haptics.tick();
-      haptics.success();
-      announce(DAY_CLOSED);
-      setCelebrations((count) => count + 1);
-    },
-    [date],
-  );
-  return { tick, celebrations };
-}
-
-const DAY_CLOSED = 'All done. That was for you.';
 
 function emptyLine({ result }: DayStatus, yesterday: boolean, hasHabits: boolean) {
   if (result !== 'none') return undefined;
