@@ -151,8 +151,8 @@ test('the numbers and the level-up do not need Skia', async ({ app, page }) => {
 test('the floating bar covers nothing at the end of Home', async ({ app, page }) => {
   await app.openJourney();
   await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, 5000);
   await expect(async () => {
+    await page.mouse.wheel(0, 5000);
     const last = await app.button('Reset start').boundingBox();
     expect(last.y + last.height).toBeLessThan(
       (await app.button('I feel the urge').boundingBox()).y - 6,
