@@ -72,8 +72,12 @@ function changeJourney(
   });
 }
 
-export function updateJourney(id: string, draft: JourneyDraft): Promise<void> {
-  return changeJourney(id, (journey, now) => editJourney(journey, draft, now));
+/** With `archived`, it also archives or restores the journey, in the same write. */
+export function updateJourney(id: string, draft: JourneyDraft, archived?: boolean): Promise<void> {
+  return changeJourney(id, (journey, now) => {
+    const edited = editJourney(journey, draft, now);
+    return archived === undefined ? edited : withArchived(edited, archived, now);
+  });
 }
 
 export function setArchived(id: string, archived: boolean): Promise<void> {

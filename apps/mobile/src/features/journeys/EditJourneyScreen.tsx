@@ -5,7 +5,7 @@ import type { JourneyProps } from '@/components/JourneyScreen';
 import { goBack, paths } from '@/components/navigation';
 import { Row, RowGroup } from '@/components/Rows';
 import { deleteJourney } from '@/store/erase';
-import { setArchived, updateJourney } from '@/store/journeys';
+import { updateJourney } from '@/store/journeys';
 import { saved } from '@/store/toast';
 import { JourneyForm } from './JourneyForm';
 
@@ -27,9 +27,8 @@ export function EditJourneyScreen({ journey }: JourneyProps): ReactElement {
         journey={journey}
         abandoned={deleting}
         save={async (draft, intent) => {
-          await updateJourney(id, draft);
-          if (intent === 'toggleArchive') await setArchived(id, !archived);
-          const putAway = intent === 'toggleArchive' && !archived;
+          const putAway = intent === 'toggleArchive' ? !archived : undefined;
+          await updateJourney(id, draft, putAway);
           return () => (putAway ? router.dismissTo(paths.journeys) : goBack(paths.home(id)));
         }}
       >

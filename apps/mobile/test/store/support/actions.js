@@ -19,6 +19,7 @@ export const ACTIONS = {
   'add a journey': () => journeys.addJourney(draft),
   'edit a journey': ({ id }) => journeys.updateJourney(id, { ...draft, start: NOW - 1e9 }),
   'archive a journey': ({ id }) => journeys.setArchived(id, true),
+  'archive with edits': ({ id }) => journeys.updateJourney(id, draft, true),
   'mark a level': ({ id }) => journeys.markLevel(id),
   reset: ({ id }) => journeys.resetStart(id, 'A hard night'),
   'undo a reset': ({ id }) => journeys.undoReset(id),
