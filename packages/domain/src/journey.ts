@@ -54,7 +54,7 @@ export function editJourney(journey: Journey, draft: JourneyDraft, now: number):
 }
 
 export function withArchived(journey: Journey, archived: boolean, now: number): Journey {
-  return { ...journey, archived, ...startingAt(journey.startAt, now) };
+  return { ...withMarkAtLevel(journey, now), archived };
 }
 
 export function resetJourney(journey: Journey, now: number, noteId?: string): Journey {

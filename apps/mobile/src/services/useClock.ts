@@ -1,4 +1,4 @@
-import type { DateKey } from '@nocontact/domain';
+import { type DateKey, DAY_MS, wholeDays } from '@nocontact/domain';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
@@ -48,4 +48,8 @@ export function useToday(): DateKey {
 export function useElapsed(since: string, stepMs: number): number {
   const origin = Date.parse(since);
   return useClock((now) => Math.floor(Math.max(0, now - origin) / stepMs) * stepMs, origin);
+}
+
+export function useDaysSince(since: string): number {
+  return wholeDays(useElapsed(since, DAY_MS));
 }

@@ -18,7 +18,8 @@ export async function deleteJourney(id: string): Promise<void> {
   await transact(async (tx) => {
     tx.deleteMatching(id);
     // A set-aside log holds a journey's words without its id in the key.
-    for (const key of await tx.keysUnder(ASIDE_PREFIX)) {
+    for (const name of await tx.namesUnder(ASIDE_PREFIX)) {
+      const key = ASIDE_PREFIX + name;
       if (!key.includes(id) && (await storage.get(key))?.includes(id)) tx.deleteMatching(key);
     }
     if (cached(settingsDoc)?.value.lastOpenedJourneyId === id) {

@@ -17,7 +17,7 @@ import { create } from 'zustand';
 import { clock } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { checksDoc, habitsDoc, keyOf, summaryDoc } from './documents';
-import { type Transaction, transact } from './engine/transaction';
+import { transact } from './engine/transaction';
 import { existingJourney } from './journeys';
 
 type Change = (ledger: Ledger, today: DateKey) => Ledger;
@@ -38,22 +38,18 @@ export function ledgerOf(
   return { book, summary, pages: Object.fromEntries(months.map((m, i) => [m, pages[i] ?? {}])) };
 }
 
-async function storedMonths(tx: Transaction, journeyId: string): Promise<MonthKey[]> {
-  const prefix = keyOf('checks', journeyId, '');
-  return (await tx.keysUnder(prefix)).map((key) => key.slice(prefix.length));
-}
-
 function changeLedger(journeyId: string, change: Change, allHistory = false): Promise<void> {
   const today = clock.today();
   return transact(async (tx) => {
     await existingJourney(tx, journeyId);
     const book = await tx.get(habitsDoc(journeyId));
     const summary = await tx.get(summaryDoc(journeyId));
-    const history = allHistory ? await storedMonths(tx, journeyId) : [];
+    const history = allHistory ? await tx.namesUnder(keyOf('checks', journeyId, '')) : [];
     const months = [...new Set([...monthsToSettle(book, summary, today), ...history])];
     const pages = await tx.getAll(months.map((month) => checksDoc(journeyId, month)));
 
     const before = ledgerOf({ book, summary }, months, pages);
+    // Settling again gives a first habit its summary in this same write.
     const after = settle(change(settle(before, today), today), today);
 
     if (after.book !== book) tx.put(habitsDoc(journeyId), after.book);

@@ -52,7 +52,7 @@ export async function existingJourney(tx: Transaction, id: string): Promise<Jour
 
 export function addJourney(draft: JourneyDraft): Promise<Journey> {
   return transact(async (tx) => {
-    const ids = (await tx.keysUnder(JOURNEYS)).map((key) => key.slice(JOURNEYS.length));
+    const ids = await tx.namesUnder(JOURNEYS);
     if (ids.length >= MAX_JOURNEYS) {
       const readable = (await tx.getAll(ids.map(journeyDoc))).filter(Boolean);
       if (readable.length >= MAX_JOURNEYS) throw new Refusal(JOURNEY_LIMIT_REASON);

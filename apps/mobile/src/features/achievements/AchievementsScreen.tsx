@@ -2,12 +2,10 @@ import {
   type Achievement,
   achievementsOf,
   counted,
-  DAY_MS,
   DAY_ZERO,
   levelAt,
   MILESTONES,
   nextLevelLine,
-  wholeDays,
   wordsFor,
 } from '@nocontact/domain';
 import type { ReactElement } from 'react';
@@ -18,13 +16,13 @@ import { Icon } from '@/components/Icon';
 import { type JourneyProps, JourneyScreen } from '@/components/JourneyScreen';
 import { Ring } from '@/components/ring/Ring';
 import { format } from '@/services/locale';
-import { useElapsed } from '@/services/useClock';
+import { useDaysSince } from '@/services/useClock';
 import { lookOf, radius, space, tonesOf, useColors } from '@/theme';
 
 const MEDAL = 64;
 
 export function AchievementsScreen({ journey }: JourneyProps): ReactElement {
-  const days = wholeDays(useElapsed(journey.startAt, DAY_MS));
+  const days = useDaysSince(journey.startAt);
   const level = levelAt(days);
   return (
     <JourneyScreen journey={journey} title="Achievements" reading>

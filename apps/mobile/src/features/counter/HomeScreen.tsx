@@ -1,4 +1,3 @@
-import { DAY_MS, wholeDays } from '@nocontact/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { IconButton } from '@/components/Button';
@@ -6,7 +5,7 @@ import { type JourneyProps, JourneyScreen } from '@/components/JourneyScreen';
 import { LiveCounter } from '@/components/LiveCounter';
 import { paths } from '@/components/navigation';
 import { Row, RowGroup } from '@/components/Rows';
-import { useElapsed } from '@/services/useClock';
+import { useDaysSince } from '@/services/useClock';
 import { setArchived } from '@/store/journeys';
 import { rememberLastOpened } from '@/store/settings';
 import { quietly, saved } from '@/store/toast';
@@ -19,7 +18,7 @@ import { ResetSheet } from './ResetSheet';
 
 export function HomeScreen({ journey }: JourneyProps): ReactElement {
   const { id, resets } = journey;
-  const days = wholeDays(useElapsed(journey.startAt, DAY_MS));
+  const days = useDaysSince(journey.startAt);
   const [resetting, setResetting] = useState(false);
   const [newLevel, dismissLevel] = useCelebration(journey, days, resetting);
 

@@ -1,12 +1,10 @@
 import {
   CARD_PALETTES,
   type CardDesign,
-  DAY_MS,
   levelAt,
   LIMITS,
   overLimit,
   type Settings,
-  wholeDays,
 } from '@nocontact/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -14,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { optionsOf, Segmented, Swatches } from '@/components/Choices';
 import { type JourneyProps, JourneyScreen } from '@/components/JourneyScreen';
 import { Row, RowGroup } from '@/components/Rows';
-import { useElapsed, useToday } from '@/services/useClock';
+import { useDaysSince, useToday } from '@/services/useClock';
 import { updateSettings, useSettings } from '@/store/settings';
 import { saved } from '@/store/toast';
 import { type HabitState, useHabitState } from '@/store/useLedger';
@@ -51,7 +49,7 @@ function useCardStyle(): [Settings['card'], (change: Partial<Settings['card']>) 
 }
 
 function Composer({ journey, habits }: JourneyProps & { habits: HabitState }) {
-  const days = wholeDays(useElapsed(journey.startAt, DAY_MS));
+  const days = useDaysSince(journey.startAt);
   const level = levelAt(days);
   const accent = accentHue(journey.color);
   const streak = habits.streaks?.all.run ?? 0;

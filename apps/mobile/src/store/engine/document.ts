@@ -73,3 +73,8 @@ function withoutRecordsAt(data: unknown, paths: PropertyKey[][]): unknown {
     Object.entries(data).map(([name, value]) => [name, withoutRecordsAt(value, below(name))]),
   );
 }
+
+/** The rest of each key that starts with `prefix`. */
+export function namesUnder(keys: readonly string[], prefix: string): string[] {
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+}

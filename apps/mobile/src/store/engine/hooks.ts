@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { load, loadKeys, useCache } from './cache';
-import type { Doc, Slot } from './document';
+import { type Doc, namesUnder, type Slot } from './document';
 
 /** Loads what is not in memory yet; those places are undefined meanwhile. */
 export function useSlots<T>(docs: Doc<T>[]): (Slot<T> | undefined)[] {
@@ -25,14 +25,10 @@ export function useDocs<T>(docs: Doc<T>[]): T[] | undefined {
   return useMemo(() => (allLoaded(slots) ? slots.map((slot) => slot.value) : undefined), [slots]);
 }
 
-/** The rest of each stored key that starts with `prefix`. */
 export function useNamesUnder(prefix: string): string[] | undefined {
   const keys = useCache((state) => state.keys);
   useEffect(() => {
     if (!keys) void loadKeys();
   }, [keys]);
-  return useMemo(
-    () => keys?.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length)),
-    [keys, prefix],
-  );
+  return useMemo(() => keys && namesUnder(keys, prefix), [keys, prefix]);
 }

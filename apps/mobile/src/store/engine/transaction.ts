@@ -2,7 +2,7 @@ import { withWriteLock } from '@/services/otherTabs';
 import { cached, inTurn, refresh, refreshKeys, remember, useCache } from './cache';
 import { type Changes, keysAfter, removes } from './changes';
 import { commit, finishPending, setAside } from './commit';
-import { decode, type Doc, encode, isLocked, type Slot } from './document';
+import { decode, type Doc, encode, isLocked, namesUnder, type Slot } from './document';
 
 /** Reads what is stored now, never the cache alone, and collects changes to store as one. */
 export class Transaction {
@@ -21,8 +21,8 @@ export class Transaction {
     return value as T;
   }
 
-  async keysUnder(prefix: string): Promise<string[]> {
-    return (await refreshKeys()).filter((key) => key.startsWith(prefix));
+  async namesUnder(prefix: string): Promise<string[]> {
+    return namesUnder(await refreshKeys(), prefix);
   }
 
   put<T>(doc: Doc<T>, value: T): void {
